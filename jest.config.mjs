@@ -1,0 +1,3 @@
+import { nodeProjects } from './tests/support/jest/node-projects.mjs';
+
+export default { projects: [...nodeProjects], testTimeout: 60_000 };
