@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Never throws. `source` names the operation that failed, for example "loadDrafts". */
+  reportError: (error: unknown, source: string) => void;
+}

@@ -1,0 +1,2 @@
+/** `undetermined` means that the system prompt can still be shown; `denied` requires Settings. */
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
