@@ -1,0 +1,78 @@
+import { draftSchema, type Draft } from './draft';
+import { getPhotoId } from './photo-file-names';
+import type { PhotoFileStore } from '../../services/photo-file-store/photo-file-store';
+import type { KeyValueStorage } from '../storage/key-value-storage';
+
+const DRAFT_KEY_PREFIX = 'lotmark/drafts/';
+
+export interface UnreadableDraft {
+  draftId: string;
+  error: unknown;
+}
+
+export interface StoredDrafts {
+  drafts: Draft[];
+  unreadableDrafts: UnreadableDraft[];
+}
+
+export interface DraftStorage {
+  readDrafts: () => Promise<StoredDrafts>;
+  writeDraft: (draft: Draft) => Promise<void>;
+  removeDraft: (draftId: string) => Promise<void>;
+}
+
+/** Stores one value per draft, under `lotmark/drafts/<userId>/<jobId>/<revision>`. */
+export function createDraftStorage(storage: KeyValueStorage, userId: string): DraftStorage {
+  const keyPrefix = `${DRAFT_KEY_PREFIX}${userId}/`;
+  const unreadableKeys = new Set<string>();
+
+  async function readDrafts(): Promise<StoredDrafts> {
+    const result: StoredDrafts = { drafts: [], unreadableDrafts: [] };
+    for (const key of await listKeys(storage, keyPrefix)) {
+      // A failed read rejects, so that the caller retries; only a value that does not parse is unreadable.
+      const value = await storage.getItem(key);
+      try {
+        if (value !== null) result.drafts.push(draftSchema.parse(JSON.parse(value)));
+      } catch (error) {
+        unreadableKeys.add(key);
+        result.unreadableDrafts.push({ draftId: key.slice(keyPrefix.length), error });
+      }
+    }
+    return result;
+  }
+
+  async function writeDraft(draft: Draft): Promise<void> {
+    const key = keyPrefix + draft.id;
+    if (unreadableKeys.has(key)) await backUpUnreadableValue(key);
+    await storage.setItem(key, JSON.stringify({ ...draft, savedAt: new Date().toISOString() }));
+  }
+
+  async function backUpUnreadableValue(key: string): Promise<void> {
+    const value = await storage.getItem(key);
+    if (value !== null) await storage.setItem(`${key}/unreadable-${Date.now()}`, value);
+    unreadableKeys.delete(key);
+  }
+
+  return { readDrafts, writeDraft, removeDraft: (draftId) => storage.removeItem(keyPrefix + draftId) };
+}
+
+/**
+ * Deletes the files that a process kill left unreferenced. It searches the raw values of every user, so
+ * that the files of an unreadable draft are kept. Must finish before the first capture.
+ */
+export async function deleteOrphanedFiles(
+  storage: KeyValueStorage,
+  photoFileStore: PhotoFileStore,
+): Promise<void> {
+  const keys = await listKeys(storage, DRAFT_KEY_PREFIX);
+  const storedText = (await Promise.all(keys.map((key) => storage.getItem(key)))).join();
+  const storedWords = new Set(storedText.match(/[\w-]+/g));
+
+  const fileNames = await photoFileStore.listFileNames();
+  const orphanedFileNames = fileNames.filter((fileName) => !storedWords.has(getPhotoId(fileName)));
+  await Promise.all(orphanedFileNames.map((fileName) => photoFileStore.remove(fileName)));
+}
+
+async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
