@@ -1,0 +1,10 @@
+import type { MediaBucket } from './media/media-bucket';
+import type { PushService } from './notifications/push-service';
+
+export interface ServerServices {
+  currency: string;
+  getNow: () => Date;
+  getMediaBucket: () => Promise<MediaBucket>;
+  /** Null if the deployment has no push gateway. */
+  pushService: PushService | null;
+}
