@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { formatInteger } from './format-number';
+import { MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH } from './limits';
 
 /** A Firestore document id. The character set excludes path separators. */
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
@@ -18,6 +19,9 @@ export function formatLengthLimit(maxLength: number): string {
 export function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength, formatLengthLimit(maxLength));
 }
+
+export const shortTextSchema = createTextSchema(MAX_SHORT_TEXT_LENGTH);
+export const longTextSchema = createTextSchema(MAX_LONG_TEXT_LENGTH);
 
 /** A picker field: null until the user chooses, and then a value of `schema`. */
 export function createChoiceSchema<Value>(

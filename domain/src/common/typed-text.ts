@@ -1,6 +1,8 @@
 /** Code points of the zero in Arabic-Indic, Persian, Devanagari, Bengali and Thai digits. */
 const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50];
 const INVISIBLE_CHARACTERS = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+/** NFKC would turn superscript digits into plain ones, and so the price "125⁰⁰" into 12500. */
+const NON_SUPERSCRIPT_RUNS = /[^\u00b2\u00b3\u00b9\u2070-\u2079]+/g;
 
 function toAsciiDigit(character: string): string {
   const codePoint = character.charCodeAt(0);
@@ -11,7 +13,7 @@ function toAsciiDigit(character: string): string {
 /** Maps the digits and punctuation of non-Latin keyboards to ASCII and drops invisible pasted characters. */
 export function normalizeTypedText(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(NON_SUPERSCRIPT_RUNS, (run) => run.normalize('NFKC'))
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[^ -~]/g, toAsciiDigit)
     .replace(/[\u066b\u3002]/g, '.')

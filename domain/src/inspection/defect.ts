@@ -3,8 +3,7 @@ import { z } from 'zod';
 import { CHECKLIST_ITEM_KEYS, checklistItemKeySchema } from './checklist-items';
 import { defectLocationSchema } from './defect-location';
 import { photoKeySchema } from './photo';
-import { createChoiceSchema, createTextSchema, idSchema } from '../common/field-schemas';
-import { MAX_LONG_TEXT_LENGTH } from '../common/limits';
+import { createChoiceSchema, idSchema, longTextSchema } from '../common/field-schemas';
 import { centsSchema, optionalMoneyInputSchema } from '../money/money-input';
 
 const MIN_DESCRIPTION_LENGTH = 5;
@@ -53,7 +52,7 @@ export const defectSchema = z.object({
 });
 export type Defect = z.infer<typeof defectSchema>;
 
-export const defectDescriptionSchema = createTextSchema(MAX_LONG_TEXT_LENGTH).min(
+export const defectDescriptionSchema = longTextSchema.min(
   MIN_DESCRIPTION_LENGTH,
   `Describe the defect in at least ${MIN_DESCRIPTION_LENGTH} characters`,
 );

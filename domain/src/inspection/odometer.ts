@@ -8,6 +8,8 @@ import { normalizeTypedText } from '../common/typed-text';
 
 const KM_PER_MILE = 1.609344;
 const ODOMETER_LIMIT_MESSAGE = `The odometer can be at most ${formatInteger(MAX_ODOMETER_KM)} km`;
+/** No dial shows hundredths, so "48,21" is a grouped reading with a digit missing, not 48. */
+const TRUNCATED_GROUP_PATTERN = /^[1-9]\d{0,2}[.,]\d{2}$/;
 
 export const odometerUnitSchema = z.enum(['km', 'mi']);
 export type OdometerUnit = z.infer<typeof odometerUnitSchema>;
@@ -23,7 +25,9 @@ export const odometerInputSchema = z.string().transform((typedText, context) => 
     return rejectInput(context, 'Enter the odometer in digits, and choose km or mi');
 
   const decimal = parseDecimal(text);
-  if (!decimal) return rejectInput(context, 'Check the separators in the odometer, like 48,210');
+  if (!decimal || TRUNCATED_GROUP_PATTERN.test(text)) {
+    return rejectInput(context, 'Check the separators in the odometer, like 48,210');
+  }
   if (decimal.whole > MAX_ODOMETER_KM) return rejectInput(context, ODOMETER_LIMIT_MESSAGE);
   return decimal.whole;
 });

@@ -6,12 +6,8 @@ import type { InspectionInput } from './inspection';
 import { getOdometerError } from './odometer';
 import { REQUIRED_PHOTO_SLOTS, type RequiredPhotoSlot } from './photo';
 import { hasValidCheckDigit, vinSchema } from './vin';
-import {
-  MAX_DEFECT_COUNT,
-  MAX_LONG_TEXT_LENGTH,
-  MAX_PHOTO_COUNT,
-  MAX_SHORT_TEXT_LENGTH,
-} from '../common/limits';
+import { longTextSchema, shortTextSchema } from '../common/field-schemas';
+import { MAX_DEFECT_COUNT, MAX_PHOTO_COUNT } from '../common/limits';
 
 export type InspectionError =
   | { code: 'invalidVin' | 'invalidOdometer'; message: string }
@@ -39,8 +35,8 @@ export function validateVehicle(inspection: InspectionInput): InspectionError[] 
 
   const odometerError = getOdometerError(inspection.odometerText, inspection.odometerUnit);
   if (odometerError) errors.push({ code: 'invalidOdometer', message: odometerError });
-  if (inspection.plate.trim().length > MAX_SHORT_TEXT_LENGTH) errors.push({ code: 'plateTooLong' });
-  if (inspection.colour.trim().length > MAX_SHORT_TEXT_LENGTH) errors.push({ code: 'colourTooLong' });
+  if (!shortTextSchema.safeParse(inspection.plate).success) errors.push({ code: 'plateTooLong' });
+  if (!shortTextSchema.safeParse(inspection.colour).success) errors.push({ code: 'colourTooLong' });
   return errors;
 }
 
@@ -67,8 +63,8 @@ export function validateChecklist(inspection: InspectionInput): InspectionError[
     if (!hasLinkedDefect) errors.push({ code: 'failDefectMissing', itemKey });
   }
   for (const itemKey of CHECKLIST_ITEM_KEYS) {
-    const noteLength = notes[itemKey]?.length ?? 0;
-    if (noteLength > MAX_LONG_TEXT_LENGTH) errors.push({ code: 'noteTooLong', itemKey });
+    const note = notes[itemKey];
+    if (note && !longTextSchema.safeParse(note).success) errors.push({ code: 'noteTooLong', itemKey });
   }
   return errors;
 }

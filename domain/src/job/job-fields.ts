@@ -5,11 +5,11 @@ import { stripLotLabel } from './search-tokens';
 import {
   calendarDateSchema,
   createChoiceSchema,
-  createTextSchema,
   idSchema,
+  longTextSchema,
+  shortTextSchema,
   timestampSchema,
 } from '../common/field-schemas';
-import { MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../common/limits';
 import { positiveCentsSchema } from '../money/money-input';
 
 // The values of each job action. Callable requests and forms are both built from these schemas.
@@ -18,8 +18,6 @@ const MIN_YEAR = 1900;
 const MAX_YEAR = 2100;
 export const YEAR_MESSAGE = 'Enter a four-digit year, like 2021';
 
-const shortTextSchema = createTextSchema(MAX_SHORT_TEXT_LENGTH);
-const longTextSchema = createTextSchema(MAX_LONG_TEXT_LENGTH);
 const scheduledAtSchema = createChoiceSchema(timestampSchema, 'Choose a date and time');
 
 export const yearSchema = z.int(YEAR_MESSAGE).min(MIN_YEAR, YEAR_MESSAGE).max(MAX_YEAR, YEAR_MESSAGE);

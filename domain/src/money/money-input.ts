@@ -6,13 +6,16 @@ import { MAX_AMOUNT_CENTS } from '../common/limits';
 import { parseDecimal } from '../common/parse-decimal';
 import { normalizeTypedText } from '../common/typed-text';
 
-const CURRENCY = String.raw`(?:[$£¥\u20a0-\u20bf]|euros?|eur|usd|gbp|chf|jpy|aed|cad|aud|pln|zł|kr)`;
+const CURRENCY = String.raw`(?:[$£¥円\u20a0-\u20bf]|euros?|eur|usd|gbp|chf|jpy|aed|cad|aud|pln|zł|kr)`;
 const CURRENCY_AFFIX_PATTERN = new RegExp(`^${CURRENCY} ?| ?${CURRENCY}$`, 'gi');
 /** "12.500,-" is the German, Dutch and Swiss notation of a whole amount. */
 const WHOLE_AMOUNT_SUFFIX_PATTERN = /[.,]--?$/;
 const AMOUNT_LIMIT_MESSAGE = `The amount can be at most ${formatInteger(MAX_AMOUNT_CENTS / 100)}`;
 
-export const centsSchema = z.int(AMOUNT_LIMIT_MESSAGE).min(0).max(MAX_AMOUNT_CENTS, AMOUNT_LIMIT_MESSAGE);
+export const centsSchema = z
+  .int({ error: AMOUNT_LIMIT_MESSAGE, abort: true })
+  .min(0)
+  .max(MAX_AMOUNT_CENTS, AMOUNT_LIMIT_MESSAGE);
 export const positiveCentsSchema = centsSchema.positive('The amount must be more than 0');
 
 function parseCents(typedText: string, context: z.RefinementCtx): number {
@@ -37,5 +40,5 @@ export const positiveMoneyInputSchema = z.string().transform(parseCents).pipe(po
 /** Like `moneyInputSchema`, with null for blank text. */
 export const optionalMoneyInputSchema = z
   .string()
-  .transform((text, context) => (text.trim() === '' ? null : parseCents(text, context)))
+  .transform((text, context) => (normalizeTypedText(text) === '' ? null : parseCents(text, context)))
   .pipe(centsSchema.nullable());

@@ -1,15 +1,23 @@
 import { z } from 'zod';
 
 import { requiresBranch, roleSchema } from './role';
-import { createTextSchema, formatLengthLimit, idSchema } from '../common/field-schemas';
-import { MAX_SHORT_TEXT_LENGTH } from '../common/limits';
+import { formatLengthLimit, idSchema, shortTextSchema } from '../common/field-schemas';
 import { normalizeTypedText } from '../common/typed-text';
 
 const MAX_EMAIL_LENGTH = 254;
+/** Mail clients copy an address as "Ada Kim <ada@example.com>". */
+const NAMED_ADDRESS_PATTERN = /^[^<@]*<([^<>]+)>$/;
+
+function normalizeEmail(text: string): string {
+  return normalizeTypedText(text)
+    .toLowerCase()
+    .replace(NAMED_ADDRESS_PATTERN, '$1')
+    .replace(/^mailto:/, '');
+}
 
 export const emailSchema = z
   .string()
-  .transform((text) => normalizeTypedText(text).toLowerCase())
+  .transform(normalizeEmail)
   .pipe(
     z.string().min(1, 'Enter an e-mail address').max(MAX_EMAIL_LENGTH, formatLengthLimit(MAX_EMAIL_LENGTH)),
   )
@@ -26,10 +34,10 @@ export const userAccessFormSchema = z
 
 export const newUserFormSchema = userAccessFormSchema.safeExtend({
   email: emailSchema,
-  name: createTextSchema(MAX_SHORT_TEXT_LENGTH),
+  name: shortTextSchema,
 });
 
 export const branchFormSchema = z.object({
-  name: createTextSchema(MAX_SHORT_TEXT_LENGTH).min(1, 'Enter the name of the branch'),
-  city: createTextSchema(MAX_SHORT_TEXT_LENGTH).min(1, 'Enter the city'),
+  name: shortTextSchema.min(1, 'Enter the name of the branch'),
+  city: shortTextSchema.min(1, 'Enter the city'),
 });
