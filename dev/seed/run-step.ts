@@ -46,7 +46,7 @@ export async function runStep(step: SampleStep, context: StepContext): Promise<{
     case 'submit':
       return callAs(agent)('submitInspection', {
         ...request,
-        inspection: await prepareInspection(callAs(agent), job.id, step.car, date),
+        inspection: await prepareInspection(job.id, step.car, date),
       });
     case 'accept':
       return callAs(localManager)('reviewInspection', { ...request, outcome: 'accepted' });

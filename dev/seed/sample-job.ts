@@ -37,7 +37,7 @@ export interface SampleCar {
   plate: string;
   odometerReading: number;
   odometerUnit: OdometerUnit;
-  colour: 'Black' | 'Blue' | 'Green' | 'Grey' | 'Red' | 'Silver' | 'White';
+  colour: 'Blue' | 'Green' | 'Grey' | 'Red' | 'Silver' | 'White';
   fuel: Fuel;
   /** The items marked Attention. Every item that is neither here nor failed by a defect is OK. */
   attentionNotes: Inspection['checklistNotes'];

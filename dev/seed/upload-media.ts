@@ -1,7 +1,6 @@
-import type { CallFunction } from '@lotmark/domain';
+import type { SignedUpload } from '@lotmark/functions/src/media/media-bucket';
 
-export async function uploadMedia(callFunction: CallFunction, key: string, bytes: Uint8Array): Promise<void> {
-  const { uploadUrl, headers } = await callFunction('createUploadUrl', { key, byteLength: bytes.byteLength });
+export async function uploadMedia({ uploadUrl, headers }: SignedUpload, bytes: Uint8Array): Promise<void> {
   const response = await fetch(uploadUrl, { method: 'PUT', headers, body: new Uint8Array(bytes) });
-  if (!response.ok) throw new Error(`Upload of ${key} returned status ${response.status}`);
+  if (!response.ok) throw new Error(`PUT ${new URL(uploadUrl).pathname} returned status ${response.status}`);
 }

@@ -38,7 +38,7 @@ export const VOLKSWAGEN_PASSAT: SampleCar = {
   plate: 'GH 274 PS',
   odometerReading: 97_150,
   odometerUnit: 'km',
-  colour: 'Black',
+  colour: 'Grey',
   fuel: 'diesel',
   attentionNotes: { keysAndDocuments: 'One key only' },
   defects: [BUMPER_CRACK, BONNET_CHIPS],
@@ -74,7 +74,7 @@ export const KIA_OPTIMA: SampleCar = {
   colour: 'Green',
   fuel: 'petrol',
   attentionNotes: { seats: 'Bolster worn on the left front seat', wheelsAndBrakes: 'Front discs lipped' },
-  defects: [BUMPER_CRACK, QUARTER_DENT, WING_RUST, WHEEL_SCRATCH],
+  defects: [BUMPER_CRACK, QUARTER_DENT, BONNET_CHIPS, WHEEL_SCRATCH],
 };
 
 export const AUDI_A4: SampleCar = {
@@ -126,7 +126,7 @@ export const HONDA_ACCORD: SampleCar = {
   plate: 'CW 807 HF',
   odometerReading: 68_400,
   odometerUnit: 'km',
-  colour: 'Black',
+  colour: 'White',
   fuel: 'petrol',
   attentionNotes: { rightFrontTyre: 'Worn on the inner edge' },
   defects: [BONNET_CHIPS, WHEEL_SCRATCH],

@@ -1,4 +1,4 @@
-interface SignedUpload {
+export interface SignedUpload {
   uploadUrl: string;
   /** Covered by the signature, so the PUT must send them. */
   headers: Record<string, string>;

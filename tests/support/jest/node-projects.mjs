@@ -5,6 +5,11 @@ const nodeProject = {
 
 export const nodeProjects = [
   { ...nodeProject, displayName: 'unit', testMatch: ['<rootDir>/{domain,functions}/src/**/*.test.ts'] },
-  { ...nodeProject, displayName: 'server', testMatch: ['<rootDir>/tests/{server,rules}/**/*.test.ts'] },
+  {
+    ...nodeProject,
+    displayName: 'server',
+    globalSetup: '<rootDir>/tests/support/emulator/global-setup.ts',
+    testMatch: ['<rootDir>/tests/{server,rules}/**/*.test.ts'],
+  },
   { ...nodeProject, displayName: 's3', testMatch: ['<rootDir>/tests/s3/**/*.test.ts'] },
 ];

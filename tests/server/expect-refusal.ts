@@ -1,0 +1,17 @@
+import { refusalSchema } from '@lotmark/domain';
+
+import { listEvents, readJob } from '../support/emulator/documents';
+
+/** Asserts that `call` rejects with valid refusal details of `reason`, and returns the error. */
+export async function expectRefusal(call, reason) {
+  await expect(call).rejects.toMatchObject({ details: { reason } });
+
+  const error = await call.catch((rejection) => rejection);
+  expect(refusalSchema.parse(error.details)).toEqual(error.details);
+  return error;
+}
+
+export async function expectJobUnchanged(job) {
+  expect(await readJob(job)).toEqual(job);
+  expect((await listEvents(job)).at(-1).jobVersion).toBe(job.version);
+}
