@@ -1,0 +1,46 @@
+import androidPreset from 'jest-expo/android/jest-preset.js';
+import iosPreset from 'jest-expo/ios/jest-preset.js';
+
+const SUPPORT_DIRECTORY = '<rootDir>/tests/support/jest';
+
+/** Name prefixes of the packages that are published as ES modules, Flow or TypeScript. */
+const TRANSFORMED_PACKAGES = [
+  '@?expo',
+  '@?firebase',
+  '@?react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'is-network-error',
+  'p-limit',
+  'p-retry',
+  'p-timeout',
+  'standard-navigation',
+  'yocto-queue',
+];
+
+/** `watchPlugins`, `maxWorkers` and `passWithNoTests` are global options, which a project cannot set. */
+function createProject({ watchPlugins, maxWorkers, passWithNoTests, ...preset }, displayName, testMatch) {
+  return {
+    ...preset,
+    displayName,
+    testMatch,
+    testEnvironment: `${SUPPORT_DIRECTORY}/environment.js`,
+    resolver: `${SUPPORT_DIRECTORY}/resolver.js`,
+    setupFiles: [...preset.setupFiles, `${SUPPORT_DIRECTORY}/setup.js`],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/(firebase-admin|firebase-functions|@react-native/babel-preset)/',
+    ],
+  };
+}
+
+const ACCEPTANCE_TESTS = ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'];
+
+export const reactNativeProjects = [
+  createProject(iosPreset, 'mobile', [
+    '<rootDir>/{mobile/src,dev/fakes,tests/reliability}/**/*.test.{ts,tsx}',
+  ]),
+  createProject(iosPreset, 'acceptance-ios', ACCEPTANCE_TESTS),
+  createProject(androidPreset, 'acceptance-android', ACCEPTANCE_TESTS),
+];
