@@ -1,0 +1,7 @@
+import { Linking } from 'react-native';
+
+import type { SystemSettings } from './system-settings';
+
+export const nativeSystemSettings: SystemSettings = {
+  openAppSettings: () => Linking.openSettings(),
+};
