@@ -1,0 +1,67 @@
+import type { AppServices } from '@lotmark/mobile/src/services/app-services';
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { createEmulatorServices } from './emulator-services';
+import { accountChooserSignIn } from '../fakes/account-chooser/account-chooser-store';
+import { BrowserDatePickerDialog } from '../fakes/browser/browser-date-picker-dialog';
+import {
+  createBrowserReportExporter,
+  type BrowserReportExporter,
+} from '../fakes/browser/browser-report-exporter';
+import { openIndexedDbPhotoFileStore } from '../fakes/browser/indexed-db-photo-file-store';
+import { loadSamplePictures } from '../fakes/browser/load-sample-pictures';
+import { consoleCrashReporter } from '../fakes/console-crash-reporter';
+import { createFakePushService, type FakePushService } from '../fakes/fake-push-service';
+import { createFakeSystemSettings } from '../fakes/fake-system-settings';
+import { createFetchFileUploader } from '../fakes/fetch-file-uploader';
+import { createSampleCamera, type SampleCamera } from '../fakes/sample-camera/sample-camera';
+
+declare global {
+  interface Window {
+    /** The stand-ins' controls, for Playwright and the browser console. A reload resets them. */
+    lotmarkFakes: {
+      camera: SampleCamera;
+      /** What the camera shows and captures, by the file names of dev/sample-vehicle. */
+      pictureUris: Record<string, string>;
+      pushService: FakePushService;
+      reportExporter: BrowserReportExporter;
+    };
+  }
+}
+
+export async function createBrowserServices(): Promise<AppServices> {
+  const [pictureUris, photoFileStore] = await Promise.all([
+    loadSamplePictures(),
+    openIndexedDbPhotoFileStore(),
+  ]);
+  const camera = createSampleCamera((pictureName) => pictureUris[pictureName] ?? '');
+  const pushService = createFakePushService();
+  const reportExporter = createBrowserReportExporter();
+  window.lotmarkFakes = { camera, pictureUris, pushService, reportExporter };
+
+  return {
+    ...createEmulatorServices({
+      host: window.location.hostname,
+      persistence: browserLocalPersistence,
+      fileUploader: createFetchFileUploader(readObjectUrl),
+    }),
+    camera,
+    crashReporter: consoleCrashReporter,
+    datePicker: { Dialog: BrowserDatePickerDialog },
+    googleSignIn: accountChooserSignIn,
+    photoFileStore,
+    pushService,
+    reportExporter,
+    systemSettings: createFakeSystemSettings([camera, pushService], emitAppForeground),
+  };
+}
+
+async function readObjectUrl(objectUrl: string): Promise<Uint8Array<ArrayBuffer>> {
+  const response = await fetch(objectUrl);
+  return response.bytes();
+}
+
+/** react-native-web derives `AppState` changes from this event. */
+function emitAppForeground(): void {
+  document.dispatchEvent(new Event('visibilitychange'));
+}
