@@ -2,7 +2,7 @@ import { execSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
-import { LOOPBACK_HOST, PORTS } from './dev/emulator-settings';
+import { LOOPBACK_HOST } from './dev/emulator-settings';
 
 function findChromium(): string {
   try {
@@ -23,11 +23,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  webServer: {
-    command: 'npm run media-server --workspace dev',
-    port: PORTS.media,
-    reuseExistingServer: true,
-  },
+  globalSetup: './tests/support/emulator/global-setup.ts',
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,

@@ -19,11 +19,9 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 /** `watchPlugins`, `maxWorkers` and `passWithNoTests` are global options, which a project cannot set. */
-function createProject({ watchPlugins, maxWorkers, passWithNoTests, ...preset }, displayName, testMatch) {
+function createProject({ watchPlugins, maxWorkers, passWithNoTests, ...preset }) {
   return {
     ...preset,
-    displayName,
-    testMatch,
     testEnvironment: `${SUPPORT_DIRECTORY}/environment.js`,
     resolver: `${SUPPORT_DIRECTORY}/resolver.js`,
     setupFiles: [...preset.setupFiles, `${SUPPORT_DIRECTORY}/setup.js`],
@@ -35,12 +33,17 @@ function createProject({ watchPlugins, maxWorkers, passWithNoTests, ...preset },
   };
 }
 
-const ACCEPTANCE_TESTS = ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'];
+const acceptanceOptions = {
+  testMatch: ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'],
+  globalSetup: '<rootDir>/tests/support/emulator/global-setup.ts',
+};
 
 export const reactNativeProjects = [
-  createProject(iosPreset, 'mobile', [
-    '<rootDir>/{mobile/src,dev/fakes,tests/reliability}/**/*.test.{ts,tsx}',
-  ]),
-  createProject(iosPreset, 'acceptance-ios', ACCEPTANCE_TESTS),
-  createProject(androidPreset, 'acceptance-android', ACCEPTANCE_TESTS),
+  {
+    ...createProject(iosPreset),
+    displayName: 'mobile',
+    testMatch: ['<rootDir>/{mobile/src,tests/reliability}/**/*.test.{ts,tsx}'],
+  },
+  { ...createProject(iosPreset), ...acceptanceOptions, displayName: 'acceptance-ios' },
+  { ...createProject(androidPreset), ...acceptanceOptions, displayName: 'acceptance-android' },
 ];
