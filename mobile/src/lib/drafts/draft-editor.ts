@@ -35,7 +35,7 @@ export interface DraftEditor {
   deleteOpenDefect: () => void;
   linkDefect: (defectId: string, itemKey: ChecklistItemKey) => void;
 
-  /** Resolves with the photo key. A `defect` photo joins the open defect form. */
+  /** Resolves with the photo key once the draft holds it. A `defect` photo joins the open defect form. */
   addCapture: (captureUri: string, slot: PhotoSlot) => Promise<string>;
   deletePhoto: (photoKey: string) => void;
 
@@ -88,14 +88,18 @@ export function createDraftEditor(
     if (!jobId) throw new Error(`Draft ${draftId} does not exist`);
 
     const key = createPhotoKey(jobId, createId());
-    await photoFileStore.importCapture(captureUri, getPhotoFileNames(key).original);
+    const fileName = getPhotoFileNames(key).original;
+    await photoFileStore.importCapture(captureUri, fileName);
 
     // Compression supplies the size.
     const photo = { key, slot, takenAt: new Date().toISOString(), width: 0, height: 0 };
     editDraft((draft) =>
       slot === 'defect' ? defects.attachDefectPhoto(addPhoto(draft, photo), key) : addPhoto(draft, photo),
     );
-    return key;
+    if (store.getDraft(draftId)?.photoStates[key]) return key;
+
+    await photoFileStore.remove(fileName);
+    throw new Error(`Draft ${draftId} no longer accepts a photo in slot ${slot}`);
   }
 
   function deleteAnyPhoto(photoKey: string): void {

@@ -24,14 +24,19 @@ export function beginSubmit(draft: Draft, requestId: string): Draft {
   return { ...draft, queue: { state: 'submitting', queuedAt: draft.queue.queuedAt, requestId } };
 }
 
-/** Returns a refused submit to the queue, with the photos of `missingKeys` to be uploaded again. */
+/**
+ * Has the photos of `missingKeys` uploaded again. The draft keeps its `requestId`, because an earlier
+ * attempt that timed out can still arrive and succeed.
+ */
 export function requeueMissingPhotos(draft: Draft, missingKeys: string[]): Draft {
-  if (draft.queue.state !== 'submitting') return draft;
+  const photoKeys = draft.inspection.photos
+    .map((photo) => photo.key)
+    .filter((photoKey) => listMediaKeys(photoKey).some((key) => missingKeys.includes(key)));
 
-  const queuedDraft: Draft = { ...draft, queue: { state: 'queued', queuedAt: draft.queue.queuedAt } };
-  return draft.inspection.photos
-    .filter((photo) => listMediaKeys(photo.key).some((key) => missingKeys.includes(key)))
-    .reduce((result, photo) => setPhotoState(result, photo.key, 'compressed'), queuedDraft);
+  if (photoKeys.some((photoKey) => draft.photoStates[photoKey] === 'fileMissing')) {
+    return blockDraft(draft, 'photoFileMissing');
+  }
+  return photoKeys.reduce((result, photoKey) => setPhotoState(result, photoKey, 'compressed'), draft);
 }
 
 export function blockDraft(draft: Draft, reason: BlockReason): Draft {
@@ -55,8 +60,9 @@ export function isJobAwaitingDraft(job: Job, draftId: string, agentId: string): 
   return job.agentId === agentId && getNextRole(job.status) === 'saleAgent' && getDraftId(job) === draftId;
 }
 
-/** Bases the draft on the current version of its job. */
+/** Bases the draft on the version of `job`, unless `job` comes from a late response and is older. */
 export function rebaseDraft(draft: Draft, job: Job): Draft {
+  if (job.version < draft.baseVersion) return draft;
   return { ...draft, baseVersion: job.version, isStartPending: job.status === 'assigned' };
 }
 

@@ -4,6 +4,8 @@ import type { PhotoFileStore } from '../../services/photo-file-store/photo-file-
 import type { KeyValueStorage } from '../storage/key-value-storage';
 
 const DRAFT_KEY_PREFIX = 'lotmark/drafts/';
+/** Android writes a value above 2 MB but cannot read it back. A UTF-16 code unit takes up to 3 bytes. */
+const MAX_VALUE_LENGTH = 660_000;
 
 export interface UnreadableDraft {
   draftId: string;
@@ -43,8 +45,13 @@ export function createDraftStorage(storage: KeyValueStorage, userId: string): Dr
 
   async function writeDraft(draft: Draft): Promise<void> {
     const key = keyPrefix + draft.id;
+    const value = JSON.stringify({ ...draft, savedAt: new Date().toISOString() });
+    if (value.length > MAX_VALUE_LENGTH) {
+      throw new Error(`Draft ${draft.id} has length ${value.length}, the limit is ${MAX_VALUE_LENGTH}`);
+    }
+
     if (unreadableKeys.has(key)) await backUpUnreadableValue(key);
-    await storage.setItem(key, JSON.stringify({ ...draft, savedAt: new Date().toISOString() }));
+    await storage.setItem(key, value);
   }
 
   async function backUpUnreadableValue(key: string): Promise<void> {

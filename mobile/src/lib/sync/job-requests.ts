@@ -1,6 +1,6 @@
 import type { Job } from '@lotmark/domain';
 
-import { DeviceStorageError } from './device-storage-error';
+import { requireSavedDraft } from './require-saved-draft';
 import type { SyncContext } from './sync-context';
 import { toApiError } from '../../services/firebase/api-error';
 import {
@@ -22,6 +22,7 @@ export async function sendStart(draftId: string, context: SyncContext): Promise<
   if (!draft?.isStartPending) return;
 
   const job = await requestStart(draft.job.id, draft.baseVersion, context);
+  context.signal.throwIfAborted();
   context.onJobReceived(job);
   store.updateDraft(draftId, (current) =>
     isJobAwaitingDraft(job, draftId, userId) ? rebaseDraft(current, job) : blockUnsentDraft(current),
@@ -44,16 +45,14 @@ async function requestStart(jobId: string, version: number, context: SyncContext
 }
 
 export async function sendSubmit(draftId: string, context: SyncContext): Promise<void> {
-  const { store, autosave } = context;
+  const { store } = context;
   // Synchronous, so that Edit either precedes this transition or has no effect.
   store.updateDraft(draftId, (current) => beginSubmit(current, context.createId()));
   const draft = store.getDraft(draftId);
   if (draft?.queue.state !== 'submitting') return;
 
   // A restart must resend the same requestId, or the server would report a conflict with this submit.
-  const isSaved = await autosave.saveDraft(draftId);
-  if (!isSaved) throw new DeviceStorageError(`Draft ${draftId} could not be stored in state submitting`);
-  if (context.signal.aborted) return;
+  await requireSavedDraft(draftId, context);
 
   try {
     const { job } = await context.callFunction('submitInspection', {
@@ -62,9 +61,11 @@ export async function sendSubmit(draftId: string, context: SyncContext): Promise
       version: draft.baseVersion,
       inspection: draft.inspection,
     });
+    context.signal.throwIfAborted();
     context.onJobReceived(job);
     store.deleteDraft(draftId);
   } catch (error) {
+    context.signal.throwIfAborted();
     handleSubmitError(error, draftId, context);
   }
 }
@@ -86,7 +87,7 @@ function handleSubmitError(error: unknown, draftId: string, { store, onJobReceiv
       return;
     case 'missingPhotos':
       store.updateDraft(draftId, (draft) => requeueMissingPhotos(draft, refusal?.missingKeys ?? []));
-      // The next submit waits for a trigger, so that a bucket that drops uploads cannot cause a busy loop.
+      // The resend waits for the backoff, so that a bucket that drops uploads cannot cause a busy loop.
       throw error;
     default:
       throw error;

@@ -15,6 +15,8 @@ export interface SyncContext {
   createId: () => string;
   /** Receives each job that the server returns, with a result or with a refusal. */
   onJobReceived: (job: Job) => void;
+  /** The uploaded file of each photo whose other file is still pending. A retry skips it. */
+  uploadedMediaKeys: Set<string>;
   /** Aborted at sign-out. No request may start after that. */
   signal: AbortSignal;
 }

@@ -9,7 +9,7 @@ import type { SyncContext } from './sync-context';
 import { getResourceId, listSyncTasks, type SyncTask } from './sync-tasks';
 import { toApiError, type ApiError, type ApiErrorReason } from '../../services/firebase/api-error';
 import { isTransient } from '../api/is-transient';
-import { blockUnsentDraft } from '../drafts/draft-queue';
+import { blockUnsentDraft, markPhotoFileMissing } from '../drafts/draft-queue';
 
 const UPLOAD_CONCURRENCY = 3;
 const RETRY_COUNT = 3;
@@ -29,7 +29,7 @@ export interface SyncEngine {
   stop: () => void;
 }
 
-export interface SyncEngineOptions extends Omit<SyncContext, 'signal'> {
+export interface SyncEngineOptions extends Omit<SyncContext, 'signal' | 'uploadedMediaKeys'> {
   isOnline: () => boolean;
   onApiError: (error: ApiError) => void;
 }
@@ -38,7 +38,8 @@ export interface SyncEngineOptions extends Omit<SyncContext, 'signal'> {
 export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   const { store, isOnline } = options;
   const controller = new AbortController();
-  const context: SyncContext = { ...options, signal: controller.signal };
+  const { signal } = controller;
+  const context: SyncContext = { ...options, signal, uploadedMediaKeys: new Set() };
   const failures = createStore<Record<string, SyncFailure>>(() => ({}));
   const busyResourceIds = new Set<string>();
   const uploadLimit = pLimit(UPLOAD_CONCURRENCY);
@@ -46,15 +47,16 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   const compressionLimit = pLimit(1);
 
   function startTasks(): void {
-    for (const task of listSyncTasks(store.listDrafts())) {
+    const tasks = listSyncTasks(store.listDrafts());
+    dropObsoleteFailures(failures, tasks);
+    for (const task of tasks) {
       if (canStartTask(task)) void runTask(task);
     }
   }
 
   function canStartTask(task: SyncTask): boolean {
     const resourceId = getResourceId(task);
-    if (context.signal.aborted || busyResourceIds.has(resourceId) || resourceId in failures.getState())
-      return false;
+    if (signal.aborted || busyResourceIds.has(resourceId) || resourceId in failures.getState()) return false;
     if (task.type === 'compress') return true;
 
     // Uploads do not wait in the limiter's queue, so that each free slot goes to the current top priority.
@@ -70,18 +72,17 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
         minTimeout: FIRST_BACKOFF_MS,
         // Another upload takes the slot during the backoff.
         onFailedAttempt: startTasks,
-        shouldRetry: ({ error }) => !context.signal.aborted && isOnline() && isTransient(toApiError(error)),
+        shouldRetry: ({ error }) => isOnline() && isRetriable(toApiError(error)),
+        signal,
       });
     } catch (error) {
-      if (!context.signal.aborted) handleTaskError(task, error);
+      if (!signal.aborted) handleTaskError(task, error);
     }
     busyResourceIds.delete(getResourceId(task));
     startTasks();
   }
 
-  async function attemptTask(task: SyncTask): Promise<void> {
-    if (context.signal.aborted) return;
-
+  function attemptTask(task: SyncTask): Promise<void> {
     switch (task.type) {
       case 'start':
         return sendStart(task.draftId, context);
@@ -99,11 +100,14 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   function handleTaskError(task: SyncTask, error: unknown): void {
     const apiError = toApiError(error);
     const reason = error instanceof DeviceStorageError ? 'deviceStorage' : apiError.reason;
+    failures.setState({ [getResourceId(task)]: { task, reason } });
 
     if (reason === 'forbidden' || reason === 'invalidTransition') {
       store.updateDraft(task.draftId, blockUnsentDraft);
-    } else {
-      failures.setState({ [getResourceId(task)]: { task, reason } });
+    } else if (reason === 'invalidRequest' && task.type === 'upload') {
+      // The file is empty or too large, so only a retake can succeed.
+      store.updateDraft(task.draftId, (draft) => markPhotoFileMissing(draft, task.photoKey));
+    } else if (reason !== 'deviceStorage') {
       options.onApiError(apiError);
     }
   }
@@ -124,4 +128,18 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   }
 
   return { failures, retry, stop };
+}
+
+function isRetriable(error: ApiError): boolean {
+  return isTransient(error) || error.reason === 'missingPhotos';
+}
+
+/** Drops the failure of a photo that was deleted and of a draft that was blocked or deleted. */
+function dropObsoleteFailures(failures: SyncEngine['failures'], outstandingTasks: SyncTask[]): void {
+  const entries = Object.entries(failures.getState());
+  if (entries.length === 0) return;
+
+  const taskTypesByResourceId = new Map(outstandingTasks.map((task) => [getResourceId(task), task.type]));
+  const currentEntries = entries.filter(([id, { task }]) => taskTypesByResourceId.get(id) === task.type);
+  if (currentEntries.length < entries.length) failures.setState(Object.fromEntries(currentEntries), true);
 }

@@ -45,13 +45,11 @@ function listDraftTasks(draft: Draft): SyncTask[] {
   if (draft.queue.state === 'blocked') return compressTasks;
   if (draft.isStartPending) return [...compressTasks, { type: 'start', draftId }];
 
-  const removeTasks = createPhotoTasks('remove', draft.deletedPhotoKeys);
-  if (draft.queue.state === 'submitting' || isReadyToSubmit(draft))
-    return [...removeTasks, { type: 'submit', draftId }];
-
-  return [
+  const photoTasks = [
     ...compressTasks,
-    ...removeTasks,
+    ...createPhotoTasks('remove', draft.deletedPhotoKeys),
     ...createPhotoTasks('upload', listPhotoKeysInState(draft, 'compressed')),
   ];
+  const isSubmitDue = draft.queue.state === 'submitting' || isReadyToSubmit(draft);
+  return isSubmitDue ? [...photoTasks, { type: 'submit', draftId }] : photoTasks;
 }

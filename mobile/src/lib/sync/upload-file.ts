@@ -9,6 +9,7 @@ export async function uploadFile(
   fileName: string,
   { mediaStore, photoFileStore, signal }: SyncContext,
 ): Promise<void> {
+  signal.throwIfAborted();
   const controller = new AbortController();
   const abortUpload = (): void => controller.abort();
   let idleTimer = setTimeout(abortUpload, UPLOAD_IDLE_TIMEOUT_MS);
