@@ -29,6 +29,8 @@ export default defineConfig({
     hasTouch: true,
     isMobile: true,
     locale: 'en-GB',
+    // A fulfilled page has no IP address, so Chromium treats its requests to the emulators as a public site's.
+    permissions: ['local-network-access'],
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -11,6 +11,9 @@ const ALL_INTERFACES_HOST = '0.0.0.0';
 runScript(async () => {
   const { localhost } = parseArgs({ options: { localhost: { type: 'boolean' } } }).values;
   const host = localhost ? LOOPBACK_HOST : ALL_INTERFACES_HOST;
+  // Expo announces Metro over mDNS on every interface, whatever its --host option says.
+  if (localhost) process.env.EXPO_UNSTABLE_BONJOUR = '0';
+
   await checkPortIsFree(host, PORTS.metro, 'Metro');
   await checkPortIsFree(host, PORTS.media, 'in-memory bucket');
 

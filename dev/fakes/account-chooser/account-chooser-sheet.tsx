@@ -54,6 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     minHeight: (initialWindowMetrics?.insets.top ?? 0) + SPACING.large,
     outlineWidth: 0,
+    outlineStyle: 'solid',
   },
   sheet: {
     flexShrink: 1,

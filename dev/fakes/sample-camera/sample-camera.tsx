@@ -45,11 +45,11 @@ export function createSampleCamera(getPictureUri: (pictureName: string) => strin
     }, []);
 
     return (
-      <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill}>
+      <View accessible role="img" aria-label={accessibilityLabel} style={styles.preview}>
         {onBarcodeScanned ? (
           <VinLabel barcode={camera.barcode ?? SAMPLE_BARCODE} />
         ) : (
-          <Image source={{ uri: pictureUri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+          <SamplePicture uri={pictureUri} />
         )}
       </View>
     );
@@ -69,3 +69,18 @@ export function createSampleCamera(getPictureUri: (pictureName: string) => strin
   };
   return camera;
 }
+
+/** The pictures are landscape, so a blurred copy fills the rest of a portrait viewfinder. */
+function SamplePicture({ uri }: { uri: string }): ReactNode {
+  return (
+    <>
+      <Image source={{ uri }} resizeMode="cover" blurRadius={24} style={styles.backdrop} />
+      <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  backdrop: { ...StyleSheet.absoluteFill, transform: [{ scale: 1.3 }] },
+});
