@@ -24,7 +24,7 @@ runScript(async () => {
   ];
   const mediaServer = await startMediaServer(host);
   try {
-    return await runWithEmulators([commands.join(' && ')], host);
+    return await runWithEmulators(['--log-verbosity=QUIET', commands.join(' && ')], host);
   } finally {
     mediaServer.close();
     mediaServer.closeAllConnections();

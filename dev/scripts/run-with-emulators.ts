@@ -40,7 +40,8 @@ export async function runWithEmulators(execArgs: string[], host = LOOPBACK_HOST)
     'emulators:exec',
     `--config=${configPath}`,
     `--project=${PROJECT_ID}`,
-    '--log-verbosity=QUIET',
+    // The functions log a line for every call. To see their log, pass --log-verbosity=QUIET in `execArgs`.
+    '--log-verbosity=SILENT',
     ...execArgs,
   ]);
 }
