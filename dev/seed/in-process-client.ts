@@ -1,22 +1,13 @@
 import type { CallFunction, User } from '@lotmark/domain';
 import { executeCallable } from '@lotmark/functions/src/api/execute-callable';
-import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { z } from 'zod';
 
-import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../emulator-settings';
+import { LOOPBACK_HOST, PORTS } from '../emulator-settings';
 import { devServerServices } from '../functions/dev-server-services';
 import { createEmulatorIdToken, type GoogleAccount } from '../test-logins';
 
 const SIGN_IN_URL = `http://${LOOPBACK_HOST}:${PORTS.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithIdp?key=dev`;
-
-/** The Admin SDK takes its emulator addresses only from the environment. */
-export function connectAdminToEmulators(): void {
-  process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${PORTS.firestore}`;
-  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${PORTS.auth}`;
-  process.env.METADATA_SERVER_DETECTION = 'none';
-  initializeApp({ projectId: PROJECT_ID });
-}
 
 /** Runs the real handlers in this process as `user`, with the server's clock set to `now`. */
 export function createInProcessCall(user: User, now: Date): CallFunction {

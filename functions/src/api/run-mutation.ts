@@ -43,6 +43,15 @@ export function runMutation<Result>(
   });
 }
 
+/** Sorts object keys, because their order can change when a client stores and restores a request. */
 function hashPayload(payload: unknown): string {
-  return hash('sha256', JSON.stringify(payload));
+  return hash(
+    'sha256',
+    JSON.stringify(payload, (_key, value: unknown) => sortKeys(value)),
+  );
+}
+
+function sortKeys(value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  return Object.fromEntries(Object.entries(value).sort(([first], [second]) => (first < second ? -1 : 1)));
 }

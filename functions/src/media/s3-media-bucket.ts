@@ -21,9 +21,8 @@ export interface S3Settings {
 const CONTENT_TYPE = 'image/jpeg';
 const REQUEST_TIMEOUT_MS = 5_000;
 
-export function createS3MediaBucket(settings: S3Settings): MediaBucket {
-  const { endpoint, region, bucketName, accessKeyId, secretAccessKey } = settings;
-  const client = new S3Client({
+export function createS3Client({ endpoint, region, accessKeyId, secretAccessKey }: S3Settings): S3Client {
+  return new S3Client({
     endpoint,
     region,
     credentials: { accessKeyId, secretAccessKey },
@@ -33,6 +32,11 @@ export function createS3MediaBucket(settings: S3Settings): MediaBucket {
     requestChecksumCalculation: 'WHEN_REQUIRED',
     requestHandler: { requestTimeout: REQUEST_TIMEOUT_MS, throwOnRequestTimeout: true },
   });
+}
+
+export function createS3MediaBucket(settings: S3Settings): MediaBucket {
+  const { bucketName } = settings;
+  const client = createS3Client(settings);
 
   return {
     async signUpload(key, byteLength) {

@@ -15,3 +15,11 @@ export async function expectJobUnchanged(job) {
   expect(await readJob(job)).toEqual(job);
   expect((await listEvents(job)).at(-1).jobVersion).toBe(job.version);
 }
+
+/** 'success' or the refusal reason of each call, sorted, because simultaneous calls finish in any order. */
+export async function listOutcomes(calls) {
+  const results = await Promise.allSettled(calls);
+  return results
+    .map((result) => (result.status === 'fulfilled' ? 'success' : result.reason.details?.reason))
+    .sort();
+}
