@@ -1,4 +1,5 @@
 export * from './colors';
 export * from './metrics';
+export * from './tones';
 export * from './typography';
 export * from './use-colors';

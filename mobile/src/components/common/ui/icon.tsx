@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { useColors, type ColorName } from '../../../theme';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control or text beside it carries the label. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+  const colors = useColors();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,17 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from './use-required-context';
+
+export interface Toast {
+  message: string;
+  kind: 'success' | 'warning';
+  action?: { label: string; onPress: () => void };
+}
+
+export type ShowToast = (toast: Toast) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
+
+export function useShowToast(): ShowToast {
+  return useRequiredContext(ToastContext, 'ToastContext');
+}
