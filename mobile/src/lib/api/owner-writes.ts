@@ -1,0 +1,48 @@
+import { doc, setDoc, updateDoc, type Firestore } from 'firebase/firestore';
+
+import { applyTimeout } from '../../services/firebase/apply-timeout';
+import { readOnce } from '../queries/live-query';
+import { createUnreadNotificationListQuery } from '../queries/user-queries';
+
+// The only writes that the rules allow a client: a user's own preferences and read state.
+
+export function setNotificationsEnabled(
+  firestore: Firestore,
+  userId: string,
+  notificationsEnabled: boolean,
+): Promise<void> {
+  return applyTimeout(
+    updateDoc(doc(firestore, 'users', userId), { notificationsEnabled }),
+    'setNotificationsEnabled',
+  );
+}
+
+export function markCommentsRead(
+  firestore: Firestore,
+  userId: string,
+  jobId: string,
+  readCount: number,
+): Promise<void> {
+  return applyTimeout(
+    setDoc(doc(firestore, 'users', userId, 'readMarkers', jobId), { readCount }),
+    'markCommentsRead',
+  );
+}
+
+export async function markNotificationsRead(
+  firestore: Firestore,
+  userId: string,
+  notifications: { id: string }[],
+): Promise<void> {
+  const readAt = new Date().toISOString();
+  const writes = notifications.map(({ id }) =>
+    updateDoc(doc(firestore, 'users', userId, 'notifications', id), { readAt }),
+  );
+  await applyTimeout(Promise.all(writes), 'markNotificationsRead');
+}
+
+export async function markAllNotificationsRead(firestore: Firestore, userId: string): Promise<void> {
+  const { items, limit } = await readOnce(createUnreadNotificationListQuery(firestore, userId));
+  await markNotificationsRead(firestore, userId, items);
+  if (items.length === limit) await markAllNotificationsRead(firestore, userId);
+}
