@@ -1,0 +1,116 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '../../context/services-context';
+import { useCameraPermission } from '../../hooks/camera/use-camera-permission';
+import type { CameraPreviewProps } from '../../services/camera/camera';
+import { FIXED_COLORS, RADIUS, SPACING } from '../../theme';
+import { AppText } from '../common/ui/app-text';
+import { Button } from '../common/ui/button';
+import { IconButton } from '../common/ui/icon-button';
+import { DarkMessage, DarkScreen } from '../photos/dark-screen';
+
+interface CameraViewfinderProps {
+  title: string;
+  subtitle: string;
+  hint: string;
+  previewProps: Omit<CameraPreviewProps, 'isTorchOn' | 'onError'>;
+  overlay: ReactNode;
+  /** The controls beneath the preview. */
+  children: ReactNode;
+}
+
+/** A camera screen with its torch, and its permission and error states. */
+export function CameraViewfinder({
+  title,
+  subtitle,
+  hint,
+  previewProps,
+  overlay,
+  children,
+}: CameraViewfinderProps): ReactElement {
+  const { camera, crashReporter, systemSettings } = useServices();
+  const permission = useCameraPermission();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function handleError(error: Error): void {
+    crashReporter.reportError(error, 'cameraPreview');
+    setHasFailed(true);
+  }
+
+  if (permission.status !== 'granted' || hasFailed) {
+    return (
+      <DarkScreen title={title} subtitle={subtitle}>
+        {permission.status === 'undetermined' && (
+          <DarkMessage
+            icon="camera-outline"
+            title="Lotmark needs the camera"
+            message="It scans the VIN and takes the photos of an inspection."
+          >
+            <Button label="Continue" onPress={permission.request} />
+          </DarkMessage>
+        )}
+        {permission.status === 'denied' && (
+          <DarkMessage
+            icon="videocam-off-outline"
+            title="Camera access is off"
+            message="Allow the camera in Settings to take photos. The VIN can be typed without it."
+          >
+            <Button label="Open Settings" icon="settings-outline" onPress={systemSettings.openAppSettings} />
+          </DarkMessage>
+        )}
+        {permission.status === 'granted' && (
+          <DarkMessage
+            icon="alert-circle-outline"
+            title="The camera didn't start"
+            message="Close any other app that uses it, then try again. Your inspection is saved."
+          >
+            <Button label="Try again" icon="refresh" onPress={() => setHasFailed(false)} />
+          </DarkMessage>
+        )}
+      </DarkScreen>
+    );
+  }
+
+  return (
+    <DarkScreen
+      title={title}
+      subtitle={subtitle}
+      headerTrailing={
+        <IconButton
+          icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+          label={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
+          color="onSolid"
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+      }
+    >
+      <View style={styles.preview}>
+        <camera.Preview {...previewProps} isTorchOn={isTorchOn} onError={handleError} />
+        <View style={styles.overlay}>{overlay}</View>
+        <View style={styles.hint}>
+          <AppText variant="captionStrong" color="onSolid" isCentered>
+            {hint}
+          </AppText>
+        </View>
+      </View>
+      {children}
+    </DarkScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { flex: 1, overflow: 'hidden', backgroundColor: FIXED_COLORS.viewerSurface },
+  overlay: { position: 'absolute', inset: SPACING.gap, justifyContent: 'center', pointerEvents: 'none' },
+  hint: {
+    position: 'absolute',
+    bottom: SPACING.gutter,
+    alignSelf: 'center',
+    maxWidth: '92%',
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.small,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: FIXED_COLORS.photoOverlay,
+  },
+});
