@@ -1,0 +1,63 @@
+import { formatMoney, getRepairTotalCents, type Defect } from '@lotmark/domain';
+import type { ReactElement } from 'react';
+
+import { formatMissingEstimates } from '../../lib/format/format-job';
+import { SectionTitle } from '../common/layout/section-title';
+import { AppText } from '../common/ui/app-text';
+import { CardSection, ListCard } from '../common/ui/card';
+import { IconBadge } from '../common/ui/icon-badge';
+import { ListRow } from '../common/ui/list-row';
+import { DamageDiagram } from '../inspection/damage-diagram';
+import { DefectRow } from '../inspection/defect-row';
+
+interface DefectsCardProps {
+  defects: Defect[];
+  currency: string;
+  onPhotoPress: (photoKey: string) => void;
+}
+
+export function DefectsCard({ defects, currency, onPhotoPress }: DefectsCardProps): ReactElement {
+  if (defects.length === 0) {
+    return (
+      <ListCard>
+        <ListRow
+          title="No apparent defects"
+          subtitle="The agent recorded no damage on this car."
+          leading={<IconBadge icon="sparkles" tone="success" size={48} />}
+        />
+      </ListCard>
+    );
+  }
+
+  function openFirstPhoto({ photoKeys: [photoKey] }: Defect): void {
+    if (photoKey) onPhotoPress(photoKey);
+  }
+
+  return (
+    <ListCard>
+      <CardSection>
+        <SectionTitle title="Apparent defects" detail={String(defects.length)} />
+        <DamageDiagram defects={defects} />
+      </CardSection>
+      {defects.map((defect, index) => (
+        <DefectRow
+          key={defect.id}
+          defect={defect}
+          index={index}
+          currency={currency}
+          hasDescription
+          onPress={() => openFirstPhoto(defect)}
+        />
+      ))}
+      <ListRow
+        title="Repair total"
+        subtitle={formatMissingEstimates(defects)}
+        trailing={
+          <AppText variant="cardTitle" isTabular>
+            {formatMoney(getRepairTotalCents(defects), currency)}
+          </AppText>
+        }
+      />
+    </ListCard>
+  );
+}

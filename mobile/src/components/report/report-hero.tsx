@@ -1,0 +1,74 @@
+import {
+  formatCount,
+  formatMoney,
+  getRepairTotalCents,
+  GRADE_LABELS,
+  PHOTO_SLOT_LABELS,
+  type Inspection,
+} from '@lotmark/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatKm } from '../../lib/format/format-job';
+import { listGalleryPhotos } from '../../lib/report/gallery-photos';
+import { SPACING } from '../../theme';
+import { Row } from '../common/layout/row';
+import { ListCard } from '../common/ui/card';
+import { StatRow } from '../common/ui/stat-row';
+import { GradeBadge } from '../inspection/grade-badge';
+import { ThumbnailButton } from '../photos/thumbnail';
+
+interface ReportHeroProps {
+  inspection: Inspection;
+  currency: string;
+  onPhotoPress: (photoKey: string) => void;
+}
+
+export function ReportHero({ inspection, currency, onPhotoPress }: ReportHeroProps): ReactElement {
+  const [coverPhoto, ...sidePhotos] = listGalleryPhotos(inspection);
+
+  return (
+    <ListCard>
+      <View style={styles.gallery}>
+        {coverPhoto && (
+          <ThumbnailButton
+            photoKey={coverPhoto.key}
+            label="Open the photos"
+            caption={formatCount(inspection.photos.length, 'photo')}
+            onPress={() => onPhotoPress(coverPhoto.key)}
+            style={styles.coverPhoto}
+          />
+        )}
+        <View style={styles.sideColumn}>
+          {sidePhotos.map(({ key, slot }) => (
+            <ThumbnailButton
+              key={key}
+              photoKey={key}
+              label={`Open photo: ${PHOTO_SLOT_LABELS[slot]}`}
+              onPress={() => onPhotoPress(key)}
+              style={styles.sidePhoto}
+            />
+          ))}
+        </View>
+      </View>
+      <Row gap="gap" style={styles.summary}>
+        <GradeBadge grade={inspection.grade} />
+        <StatRow
+          stats={[
+            { label: 'Grade', value: GRADE_LABELS[inspection.grade] },
+            { label: 'Odometer', value: formatKm(inspection.odometerKm) },
+            { label: 'Repairs', value: formatMoney(getRepairTotalCents(inspection.defects), currency) },
+          ]}
+        />
+      </Row>
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  gallery: { flexDirection: 'row', gap: 2, aspectRatio: 2.2 },
+  coverPhoto: { flex: 2, borderRadius: 0 },
+  sideColumn: { flex: 1, gap: 2 },
+  sidePhoto: { flex: 1, borderRadius: 0 },
+  summary: { padding: SPACING.gap },
+});

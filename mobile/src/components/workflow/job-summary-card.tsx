@@ -1,0 +1,47 @@
+import { getJobTitle, type Job } from '@lotmark/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useStackNavigation } from '../../hooks/common/use-stack-navigation';
+import { formatInspectionSummary, formatYearRange } from '../../lib/format/format-job';
+import { joinDetails } from '../../lib/format/format-text';
+import { listPrices } from '../../lib/jobs/job-details';
+import { CardSection, ListCard } from '../common/ui/card';
+import { LinkRow, ListRow } from '../common/ui/list-row';
+import { StatRow } from '../common/ui/stat-row';
+import { GradeBadge } from '../inspection/grade-badge';
+import { JobPicture } from '../jobs/job-picture';
+
+/** Heads a form with the facts that its decision rests on. */
+export function JobSummaryCard({ job }: { job: Job }): ReactElement {
+  const navigation = useStackNavigation();
+  const summary = job.inspectionSummary;
+  const picture = <JobPicture photoKey={summary?.coverPhotoKey} style={styles.picture} />;
+
+  return (
+    <ListCard>
+      {summary ? (
+        <LinkRow
+          title={getJobTitle(job)}
+          subtitle={formatInspectionSummary(summary)}
+          leading={picture}
+          trailing={<GradeBadge grade={summary.grade} />}
+          onPress={() => navigation.navigate('Report', { jobId: job.id })}
+        />
+      ) : (
+        <ListRow
+          title={getJobTitle(job)}
+          subtitle={joinDetails(formatYearRange(job), job.customerName)}
+          leading={picture}
+        />
+      )}
+      <CardSection>
+        <StatRow stats={listPrices(job)} />
+      </CardSection>
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: 72, height: 56 },
+});

@@ -1,0 +1,38 @@
+import type { Job } from '@lotmark/domain';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { useCurrentUser } from '../../context/auth-context';
+import { useDraftManager } from '../../context/drafts-context';
+import { useFirestore } from '../../context/services-context';
+import { addDraftMatches } from '../../lib/inspection/draft-search';
+import { getCachedJobs } from '../../lib/queries/job-cache';
+import { getJobCriteria, selectJobs, type JobFilter } from '../../lib/queries/job-filter';
+import { createJobListQuery } from '../../lib/queries/job-queries';
+import { usePagedQuery, type PagedResult } from '../common/use-paged-query';
+
+/** Shows the matching stored jobs until the server answers. `filter` must be memoized. */
+export function useJobList(filter: JobFilter): PagedResult<Job> {
+  const firestore = useFirestore();
+  const user = useCurrentUser();
+  const { store } = useDraftManager();
+  const storedJobs = [...getCachedJobs(useQueryClient()).values()];
+  const result = usePagedQuery(
+    useCallback(
+      (limit: number) => createJobListQuery(firestore, user, filter, limit),
+      [firestore, user, filter],
+    ),
+  );
+
+  const serverJobs = result.failure === null ? result.data : undefined;
+  const jobs = serverJobs ?? selectJobs(storedJobs, getJobCriteria(user, filter));
+  const matches =
+    filter.kind === 'search' ? addDraftMatches(jobs, filter.token, storedJobs, store.listDrafts()) : jobs;
+
+  // An empty list is a result only if the server said so, or if there are stored jobs to filter offline.
+  const isKnown =
+    matches.length > 0 ||
+    result.data !== undefined ||
+    (result.failure === 'offline' && storedJobs.length > 0);
+  return { ...result, data: isKnown ? matches : undefined };
+}

@@ -1,0 +1,48 @@
+import {
+  formatMoney,
+  getJobTitle,
+  getPurchaseResultLabel,
+  SOURCE_TYPE_LABELS,
+  type Job,
+} from '@lotmark/domain';
+
+import type { Detail } from '../format/detail';
+import { formatDate, formatDayAndTime } from '../format/format-date';
+import { formatYearRange } from '../format/format-job';
+
+export function listRequestDetails(job: Job): Detail[] {
+  return [
+    { label: 'Make and model', value: getJobTitle(job) },
+    { label: 'Year', value: formatYearRange(job) },
+    { label: job.sourceType ? SOURCE_TYPE_LABELS[job.sourceType] : 'Source', value: job.sourceName },
+    { label: job.sourceType === 'dealer' ? 'Stock number' : 'Lot number', value: job.lotOrStock },
+    { label: 'Location', value: job.location },
+    { label: 'Inspection', value: job.scheduledAt && formatDayAndTime(job.scheduledAt) },
+    { label: 'Branch', value: job.branchName },
+  ];
+}
+
+export function listPurchaseDetails(job: Job): Detail[] {
+  return [
+    { label: `${getPurchaseResultLabel(job)} on`, value: job.purchasedAt && formatDate(job.purchasedAt) },
+    {
+      label: 'Amount paid',
+      value: job.paidAmountCents === null ? null : formatMoney(job.paidAmountCents, job.currency),
+    },
+    { label: 'Paid on', value: job.paidAt && formatDate(job.paidAt) },
+    { label: 'Reference', value: job.paymentRef },
+  ];
+}
+
+/** The amounts that the job has so far, in the order in which it gets them. */
+export function listPrices(job: Job): { label: string; value: string }[] {
+  const prices = [
+    { label: 'Budget', cents: job.budgetCents },
+    { label: 'Repairs', cents: job.inspectionSummary?.repairTotalCents ?? null },
+    { label: 'Maximum', cents: job.maxPriceCents },
+    { label: 'Final price', cents: job.finalPriceCents },
+  ];
+  return prices.flatMap(({ label, cents }) =>
+    cents === null ? [] : { label, value: formatMoney(cents, job.currency) },
+  );
+}

@@ -1,0 +1,61 @@
+import type { Defect } from '@lotmark/domain';
+
+import { html, type Html } from './html';
+import { COLOR_SCHEMES, SOLID_COLORS } from '../../../theme/colors';
+import { SEVERITY_TONES } from '../../../theme/tones';
+import {
+  DIAGRAM_HEIGHT,
+  DIAGRAM_VIEWS,
+  DIAGRAM_WIDTH,
+  type DiagramView,
+} from '../../inspection/diagram-geometry';
+import { getPanelFill, listDiagramMarkers, type DiagramMarker } from '../../inspection/diagram-markers';
+
+const colors = COLOR_SCHEMES.light;
+
+export function renderDiagram(defects: Defect[]): Html {
+  const markers = listDiagramMarkers(defects);
+  return html`<svg viewBox="0 0 ${DIAGRAM_WIDTH} ${DIAGRAM_HEIGHT}">
+    ${DIAGRAM_VIEWS.map((view) => renderView(view, markers))} ${markers.map(renderMarker)}
+  </svg>`;
+}
+
+function renderView(view: DiagramView, markers: DiagramMarker[]): Html {
+  const panels = view.panels.map(
+    (panel) => html`<path d="${panel.path}" fill="${getPanelFill(panel, markers, colors)}" />`,
+  );
+
+  return html`<g
+    transform="${view.transform}"
+    stroke="${colors.diagramLine}"
+    stroke-width="1.4"
+    stroke-linejoin="round"
+  >
+    <path d="${view.bodyPath}" fill="${colors.neutralFill}" />
+    ${panels}
+    <path d="${view.glassPath}" fill="${colors.diagramGlass}" />
+    <path d="${view.detailPath}" fill="none" />
+  </g>`;
+}
+
+function renderMarker({ x, y, radius, label, worstSeverity }: DiagramMarker): Html {
+  const fill = SOLID_COLORS[SEVERITY_TONES[worstSeverity]];
+
+  return html`<circle
+      cx="${x}"
+      cy="${y}"
+      r="${radius}"
+      fill="${fill}"
+      stroke="${colors.onSolid}"
+      stroke-width="2"
+    />
+    <text
+      x="${x}"
+      y="${y + 5.5}"
+      fill="${colors.onSolid}"
+      font-size="15"
+      font-weight="bold"
+      text-anchor="middle"
+      >${label}</text
+    >`;
+}
