@@ -1,0 +1,44 @@
+import { ROLE_LABELS, type User } from '@lotmark/domain';
+import { useState, type ReactElement } from 'react';
+
+import { useStackNavigation } from '../../hooks/common/use-stack-navigation';
+import { joinDetails } from '../../lib/format/format-text';
+import { PAGE_SIZE } from '../../lib/queries/live-query';
+import { SectionTitle } from '../common/layout/section-title';
+import { Avatar } from '../common/ui/avatar';
+import { ListCard } from '../common/ui/card';
+import { Chip } from '../common/ui/chip';
+import { LinkRow } from '../common/ui/list-row';
+import { TextButton } from '../common/ui/text-button';
+
+export function UserGroupCard({ title, users }: { title: string; users: User[] }): ReactElement | null {
+  const navigation = useStackNavigation();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  if (users.length === 0) return null;
+
+  return (
+    <>
+      <SectionTitle title={title} detail={String(users.length)} />
+      <ListCard>
+        {users.slice(0, visibleCount).map((user) => (
+          <LinkRow
+            key={user.id}
+            title={user.name}
+            subtitle={joinDetails(ROLE_LABELS[user.role], user.branchName)}
+            leading={<Avatar name={user.name} userRole={user.active ? user.role : null} />}
+            trailing={<UserStatusChip user={user} />}
+            onPress={() => navigation.navigate('EditUser', { userId: user.id })}
+          />
+        ))}
+        {users.length > visibleCount && (
+          <TextButton label="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+        )}
+      </ListCard>
+    </>
+  );
+}
+
+export function UserStatusChip({ user }: { user: User }): ReactElement | null {
+  if (!user.active) return <Chip label="Deactivated" tone="neutral" />;
+  return user.googleSub === null ? <Chip label="Invited" tone="info" /> : null;
+}
