@@ -40,11 +40,11 @@ export function createJobListQuery(
 ): LiveQuery<Page<Job>> {
   return {
     queryKey: [...JOB_LIST_KEY, filter],
-    subscribe: createPageListener(
-      buildFirestoreQuery(firestore, getJobCriteria(actor, filter)),
-      limit,
-      jobSchema,
-    ),
+    subscribe: (onData, onError) => {
+      // Built only on subscribe: Firestore rejects a customer's "Assigned to me", which has no status.
+      const jobs = buildFirestoreQuery(firestore, getJobCriteria(actor, filter));
+      return createPageListener(jobs, limit, jobSchema)(onData, onError);
+    },
     merge: (page, queryClient) => {
       const cachedJobs = getCachedJobs(queryClient);
       return { ...page, items: page.items.map((job) => selectNewerJob(job, cachedJobs.get(job.id))) };
