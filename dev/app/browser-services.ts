@@ -3,6 +3,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 
 import { createEmulatorServices } from './emulator-services';
 import { accountChooserSignIn } from '../fakes/account-chooser/account-chooser-store';
+import { browserConnectivity } from '../fakes/browser/browser-connectivity';
 import { BrowserDatePickerDialog } from '../fakes/browser/browser-date-picker-dialog';
 import {
   createBrowserReportExporter,
@@ -46,6 +47,7 @@ export async function createBrowserServices(): Promise<AppServices> {
       fileUploader: createFetchFileUploader(readObjectUrl),
     }),
     camera,
+    connectivity: browserConnectivity,
     crashReporter: consoleCrashReporter,
     datePicker: { Dialog: BrowserDatePickerDialog },
     googleSignIn: accountChooserSignIn,

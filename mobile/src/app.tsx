@@ -30,7 +30,7 @@ export function App({ services }: AppProps): ReactElement {
 
 function AppContent({ services }: AppProps): ReactElement {
   const [authController] = useState(() => createAuthController(services));
-  useEffect(() => trackConnectivityAndFocus(), []);
+  useEffect(() => trackConnectivityAndFocus(services.connectivity), [services]);
   useEffect(() => authController.start(), [authController]);
 
   return (

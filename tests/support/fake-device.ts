@@ -5,6 +5,7 @@ import { createFakeSystemSettings } from '../../dev/fakes/fake-system-settings';
 import { createFetchFileUploader } from '../../dev/fakes/fetch-file-uploader';
 import { createMemoryPhotoFileStore } from '../../dev/fakes/memory-photo-file-store';
 import { createSampleCamera } from '../../dev/fakes/sample-camera/sample-camera';
+import { netInfoConnectivity } from '../../mobile/src/services/connectivity/netinfo-connectivity';
 
 /** Every app service that `createEmulatorServices` does not build, and the `fileUploader` that it takes. */
 export function createFakeDevice() {
@@ -14,6 +15,7 @@ export function createFakeDevice() {
 
   return {
     camera,
+    connectivity: netInfoConnectivity,
     crashReporter: { reportError: jest.fn() },
     datePicker: createFakeDatePicker(),
     fileUploader: createFetchFileUploader(async (uri) => Buffer.from(photoFileStore.readUri(uri))),

@@ -1,6 +1,7 @@
 import type { CallFunction } from '@lotmark/domain';
 
 import type { Camera } from './camera/camera';
+import type { Connectivity } from './connectivity/connectivity';
 import type { CrashReporter } from './crash-reporter/crash-reporter';
 import type { DatePicker } from './date-picker/date-picker';
 import type { FirebaseClients } from './firebase/firebase-clients';
@@ -16,6 +17,7 @@ export interface AppServices {
   firebase: FirebaseClients;
   callFunction: CallFunction;
   camera: Camera;
+  connectivity: Connectivity;
   crashReporter: CrashReporter;
   datePicker: DatePicker;
   googleSignIn: GoogleSignIn;

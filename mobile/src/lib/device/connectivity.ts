@@ -1,20 +1,17 @@
-import { addEventListener, refresh } from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import type { Connectivity } from '../../services/connectivity/connectivity';
+
 /** Feeds react-query's managers, which the rest of the app reads. Returns unsubscribe. */
-export function trackConnectivityAndFocus(): () => void {
-  // `isInternetReachable` can be wrong, so timeouts detect a connection that passes no traffic.
-  const unsubscribeNetInfo = addEventListener((state) =>
-    onlineManager.setOnline(state.isConnected !== false),
+export function trackConnectivityAndFocus(connectivity: Connectivity): () => void {
+  const unsubscribeConnectivity = connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline));
+  const appStateSubscription = AppState.addEventListener('change', (status) =>
+    focusManager.setFocused(status === 'active'),
   );
-  const appStateSubscription = AppState.addEventListener('change', (status) => {
-    focusManager.setFocused(status === 'active');
-    if (status === 'active') void refresh();
-  });
 
   return () => {
-    unsubscribeNetInfo();
+    unsubscribeConnectivity();
     appStateSubscription.remove();
   };
 }
