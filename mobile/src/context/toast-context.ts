@@ -8,7 +8,8 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export type ShowToast = (toast: Toast) => void;
+/** Replaces the current toast. Returns a function that dismisses this one. */
+export type ShowToast = (toast: Toast) => () => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 

@@ -98,6 +98,7 @@ export const FIXED_COLORS = {
   viewerSurface: '#1D283E',
   viewerAccent: '#93C5FD',
   photoOverlay: 'rgba(15, 23, 42, 0.78)',
+  previewTint: 'rgba(11, 18, 32, 0.22)',
   toast: '#26344F',
   white: '#FFFFFF',
 };

@@ -102,7 +102,15 @@ export function CameraViewfinder({
 
 const styles = StyleSheet.create({
   preview: { flex: 1, overflow: 'hidden', backgroundColor: FIXED_COLORS.viewerSurface },
-  overlay: { position: 'absolute', inset: SPACING.gap, justifyContent: 'center', pointerEvents: 'none' },
+  // The tint keeps a white outline visible against a bright sky or a white car.
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    padding: SPACING.gap,
+    backgroundColor: FIXED_COLORS.previewTint,
+    pointerEvents: 'none',
+  },
   hint: {
     position: 'absolute',
     bottom: SPACING.gutter,

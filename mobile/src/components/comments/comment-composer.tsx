@@ -25,6 +25,7 @@ export function CommentComposer({ composer }: { composer: CommentComposerState }
             onChangeText={setText}
             isInvalid={validationError !== undefined}
             multiline
+            rows={text === '' ? 1 : undefined}
           />
         </Flex>
         <IconButton

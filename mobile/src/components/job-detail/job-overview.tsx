@@ -6,6 +6,7 @@ import { JobPeople } from './job-people';
 import { JobTimeline } from './job-timeline';
 import { useCurrentUser } from '../../context/auth-context';
 import { useStackNavigation } from '../../hooks/common/use-stack-navigation';
+import { useJobDraft } from '../../hooks/jobs/use-job-draft';
 import { formatInspectionSummary } from '../../lib/format/format-job';
 import { joinDetails } from '../../lib/format/format-text';
 import { listPurchaseDetails, listRequestDetails } from '../../lib/jobs/job-details';
@@ -19,7 +20,10 @@ import { GradeBadge } from '../inspection/grade-badge';
 
 export function JobOverview({ job }: { job: Job }): ReactElement {
   const navigation = useStackNavigation();
-  const nextStep = describeNextStep(job, useCurrentUser());
+  const user = useCurrentUser();
+  const { queueState = 'editing' } = useJobDraft(job);
+  // After Submit, the upload banner says what the job waits for.
+  const nextStep = queueState === 'editing' ? describeNextStep(job, user) : null;
   const summary = job.inspectionSummary;
 
   return (
@@ -49,11 +53,11 @@ export function JobOverview({ job }: { job: Job }): ReactElement {
           <Banner tone="neutral" icon="document-text" title="Payment note" message={job.paymentNote} />
         ) : null}
       </DetailsCard>
+      <JobTimeline job={job} />
       <DetailsCard title="Request" details={listRequestDetails(job)}>
         {job.notes ? <Banner tone="neutral" icon="document-text" title="Notes" message={job.notes} /> : null}
       </DetailsCard>
       <JobPeople job={job} />
-      <JobTimeline job={job} />
     </>
   );
 }

@@ -34,15 +34,17 @@ export function listPurchaseDetails(job: Job): Detail[] {
   ];
 }
 
-/** The amounts that the job has so far, in the order in which it gets them. */
+/** The repairs and the maximum show as a dash until they are known. */
 export function listPrices(job: Job): { label: string; value: string }[] {
   const prices = [
     { label: 'Budget', cents: job.budgetCents },
     { label: 'Repairs', cents: job.inspectionSummary?.repairTotalCents ?? null },
     { label: 'Maximum', cents: job.maxPriceCents },
-    { label: 'Final price', cents: job.finalPriceCents },
   ];
-  return prices.flatMap(({ label, cents }) =>
-    cents === null ? [] : { label, value: formatMoney(cents, job.currency) },
-  );
+  if (job.finalPriceCents !== null) prices.push({ label: 'Final price', cents: job.finalPriceCents });
+
+  return prices.map(({ label, cents }) => ({
+    label,
+    value: cents === null ? '–' : formatMoney(cents, job.currency),
+  }));
 }

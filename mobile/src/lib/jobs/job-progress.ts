@@ -1,5 +1,8 @@
 import { getNextRole, isNextActor, ROLE_LABELS, type Job, type JobStatus, type User } from '@lotmark/domain';
 
+import { formatDayAndTime } from '../format/format-date';
+import { joinDetails } from '../format/format-text';
+
 export const JOB_STAGES = ['Request', 'Inspect', 'Approve', 'Buy', 'Pay'];
 
 const NEXT_STEPS: Partial<Record<JobStatus, string>> = {
@@ -47,8 +50,13 @@ function inferStatusBeforeCancel(job: Job): JobStatus {
 /** Who acts next and what they do, or null for a final status. */
 export function describeNextStep(job: Job, viewer: User): { title: string; step: string } | null {
   const role = getNextRole(job.status);
-  const step = NEXT_STEPS[job.status];
-  if (!role || !step) return null;
+  if (!role) return null;
+
+  const appointment =
+    job.status === 'assigned' &&
+    job.scheduledAt &&
+    joinDetails(formatDayAndTime(job.scheduledAt), job.location);
+  const step = joinDetails(NEXT_STEPS[job.status], appointment);
   if (isNextActor(viewer, job)) return { title: 'Your turn', step };
 
   const personName =

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
@@ -33,13 +33,18 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => clearTimeout(timer);
   }, [toast]);
 
+  const showToast = useCallback((newToast: Toast) => {
+    setToast(newToast);
+    return () => setToast((currentToast) => (currentToast === newToast ? null : currentToast));
+  }, []);
+
   function handleActionPress(): void {
     setToast(null);
     toast?.action?.onPress();
   }
 
   return (
-    <ToastContext value={setToast}>
+    <ToastContext value={showToast}>
       {children}
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
@@ -72,7 +77,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', left: SPACING.gutter, right: SPACING.gutter },
+  // Only the action takes touches, so that a toast never blocks the control beneath it.
+  anchor: { position: 'absolute', left: SPACING.gutter, right: SPACING.gutter, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -81,8 +87,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     backgroundColor: FIXED_COLORS.toast,
     boxShadow: SHADOWS.floating,
+    pointerEvents: 'box-none',
   },
-  message: { flex: 1, paddingVertical: SPACING.gutter },
+  message: { flex: 1, paddingVertical: SPACING.gutter, pointerEvents: 'none' },
   action: {
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,

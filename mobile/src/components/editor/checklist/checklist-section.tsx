@@ -5,7 +5,8 @@ import {
   type Checklist,
   type ChecklistGroup,
 } from '@lotmark/domain';
-import { useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 
 import { ChecklistGroupCard } from './checklist-group-card';
 import { ChecklistItemRow } from './checklist-item-row';
@@ -27,6 +28,10 @@ export function ChecklistSection({ submission }: { submission: DraftSubmission }
   const focusedItemKey = focusedError && 'itemKey' in focusedError ? focusedError.itemKey : null;
   // The section opens at its top, so that the banners above the first group stay in view.
   const scrollsToOpenGroup = openGroup !== initialGroup || focusedError?.code === 'checklistIncomplete';
+  const dismissUndoRef = useRef<(() => void) | null>(null);
+
+  // Undo is offered only while its effect is in view.
+  useFocusEffect(useCallback(() => () => dismissUndoRef.current?.(), []));
 
   function markRestOk(group: ChecklistGroup): void {
     const unsetKeys = listItemsWithMark(checklist, undefined, group.itemKeys);
@@ -41,7 +46,7 @@ export function ChecklistSection({ submission }: { submission: DraftSubmission }
     editor.markItems(unsetKeys, 'ok');
     playSelectionHaptic();
     setOpenGroup(findIncompleteGroup(checklist, otherGroups));
-    showToast({
+    dismissUndoRef.current = showToast({
       kind: 'success',
       message: `${group.label}: ${formatCount(unsetKeys.length, 'item')} marked OK`,
       action: { label: 'Undo', onPress: undoMarks },
