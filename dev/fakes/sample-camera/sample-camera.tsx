@@ -70,17 +70,28 @@ export function createSampleCamera(getPictureUri: (pictureName: string) => strin
   return camera;
 }
 
-/** The pictures are landscape, so a blurred copy fills the rest of a portrait viewfinder. */
+/** The pictures are landscape, so their top and bottom edges are stretched to fill a portrait viewfinder. */
 function SamplePicture({ uri }: { uri: string }): ReactNode {
   return (
     <>
-      <Image source={{ uri }} resizeMode="cover" blurRadius={24} style={styles.backdrop} />
-      <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+      <View style={styles.edge}>
+        <Image source={{ uri }} resizeMode="stretch" style={[styles.stretched, { transformOrigin: 'top' }]} />
+      </View>
+      <Image source={{ uri }} style={styles.picture} />
+      <View style={styles.edge}>
+        <Image
+          source={{ uri }}
+          resizeMode="stretch"
+          style={[styles.stretched, { transformOrigin: 'bottom' }]}
+        />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   preview: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
-  backdrop: { ...StyleSheet.absoluteFill, transform: [{ scale: 1.3 }] },
+  picture: { width: '100%', aspectRatio: 4 / 3, marginVertical: -1 },
+  edge: { flex: 1, overflow: 'hidden' },
+  stretched: { flex: 1, transform: [{ scaleY: 100 }] },
 });

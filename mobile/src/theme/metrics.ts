@@ -7,6 +7,7 @@ export const TOUCH_TARGET_SIZE = 48;
 
 export const SHADOWS = {
   card: '0 6px 14px rgba(15, 23, 42, 0.05)',
+  chip: '0 1px 3px rgba(15, 23, 42, 0.25)',
   floating: '0 8px 20px rgba(15, 23, 42, 0.25)',
 };
 

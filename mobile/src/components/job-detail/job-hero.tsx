@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useJobDraft } from '../../hooks/jobs/use-job-draft';
 import { listPrices } from '../../lib/jobs/job-details';
 import { getStageIndex, JOB_STAGES } from '../../lib/jobs/job-progress';
-import { SPACING } from '../../theme';
+import { RADIUS, SHADOWS, SPACING } from '../../theme';
 import { Flex, Row } from '../common/layout/row';
 import { AppText } from '../common/ui/app-text';
 import { CardSection, ListCard } from '../common/ui/card';
@@ -67,6 +67,6 @@ function JobStages({ job }: { job: Job }): ReactElement {
 const styles = StyleSheet.create({
   picture: { aspectRatio: 2, borderRadius: 0 },
   outline: { aspectRatio: 2.6, paddingTop: SPACING.gutter },
-  status: { position: 'absolute', top: 10, left: 10 },
+  status: { position: 'absolute', top: 10, left: 10, borderRadius: RADIUS.chip, boxShadow: SHADOWS.chip },
   stages: { gap: 6 },
 });

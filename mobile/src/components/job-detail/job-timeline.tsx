@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { useJobEvents } from '../../hooks/jobs/use-job-events';
 import { formatEventTime } from '../../lib/format/format-date';
-import { joinDetails } from '../../lib/format/format-text';
+import { joinDetails, keepOnOneLine } from '../../lib/format/format-text';
 import { createThemedStyles, SPACING } from '../../theme';
 import { Flex, Row } from '../common/layout/row';
 import { SectionTitle } from '../common/layout/section-title';
@@ -30,7 +30,10 @@ export function JobTimeline({ job }: { job: Job }): ReactElement {
           <Flex>
             <AppText variant="bodyStrong">{describeJobEvent(event, job)}</AppText>
             <Caption>
-              {joinDetails(`${event.actorName}, ${ROLE_LABELS[event.actorRole]}`, formatEventTime(event.at))}
+              {joinDetails(
+                `${event.actorName}, ${ROLE_LABELS[event.actorRole]}`,
+                keepOnOneLine(formatEventTime(event.at)),
+              )}
             </Caption>
             {event.note ? <AppText style={styles.note}>{event.note}</AppText> : null}
           </Flex>

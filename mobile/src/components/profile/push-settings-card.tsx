@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
 
 import { useCurrentUser } from '../../context/auth-context';
 import { useServices } from '../../context/services-context';
@@ -7,15 +6,13 @@ import { usePermission } from '../../hooks/common/use-permission';
 import { useRequest } from '../../hooks/common/use-request';
 import { useShowApiError } from '../../hooks/common/use-show-api-error';
 import { setNotificationsEnabled } from '../../lib/api/owner-writes';
-import { useColors } from '../../theme';
 import { Banner } from '../common/feedback/banner';
 import { Button } from '../common/ui/button';
 import { CardSection, ListCard } from '../common/ui/card';
 import { IconBadge } from '../common/ui/icon-badge';
-import { ListRow } from '../common/ui/list-row';
+import { SwitchRow } from '../common/ui/switch-row';
 
 export function PushSettingsCard(): ReactElement {
-  const colors = useColors();
   const user = useCurrentUser();
   const { firebase, pushService, systemSettings } = useServices();
   const { status } = usePermission('push', pushService.getPermission);
@@ -27,21 +24,14 @@ export function PushSettingsCard(): ReactElement {
 
   return (
     <ListCard>
-      <ListRow
+      <SwitchRow
         title="Push notifications"
-        subtitle="Updates lists everything either way."
+        subtitle="Updates always lists them all."
         leading={
           <IconBadge icon={user.notificationsEnabled ? 'notifications' : 'notifications-off'} tone="info" />
         }
-        trailing={
-          <Switch
-            aria-label="Push notifications"
-            value={user.notificationsEnabled}
-            onValueChange={send}
-            thumbColor={colors.onSolid}
-            trackColor={{ false: colors.inputBorder, true: colors.primary }}
-          />
-        }
+        isOn={user.notificationsEnabled}
+        onChange={send}
       />
       {isBlocked && (
         <CardSection>

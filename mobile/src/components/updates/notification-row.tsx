@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useStackNavigation } from '../../hooks/common/use-stack-navigation';
 import { formatDay, formatTime } from '../../lib/format/format-date';
-import { joinDetails } from '../../lib/format/format-text';
+import { joinDetails, keepOnOneLine } from '../../lib/format/format-text';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 import { Row } from '../common/layout/row';
 import { SectionTitle } from '../common/layout/section-title';
@@ -38,7 +38,7 @@ export function NotificationRow({ notification, isFirstOfDay }: NotificationRowP
   );
 
   return (
-    <View style={styles.container}>
+    <View style={isFirstOfDay && styles.firstOfDay}>
       {isFirstOfDay && <SectionTitle title={formatDay(createdAt)} />}
       <ListCard style={!isUnread && styles.readCard}>
         <Touchable
@@ -51,7 +51,7 @@ export function NotificationRow({ notification, isFirstOfDay }: NotificationRowP
         >
           <ListRow
             title={message}
-            subtitle={joinDetails(jobTitle, actorName)}
+            subtitle={joinDetails(jobTitle, keepOnOneLine(actorName))}
             leading={<IconBadge {...EVENT_BADGES[type]} size={40} />}
             trailing={status}
           />
@@ -62,7 +62,7 @@ export function NotificationRow({ notification, isFirstOfDay }: NotificationRowP
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { gap: SPACING.gap },
+  firstOfDay: { gap: 10, paddingTop: SPACING.tiny },
   readCard: { backgroundColor: colors.background, boxShadow: [] },
   status: { alignItems: 'flex-end', gap: 2 },
   unreadDot: { width: 10, height: 10, borderRadius: RADIUS.round, backgroundColor: colors.primary },

@@ -40,3 +40,8 @@ function normalizeForSearch(text: string): string {
 export function formatBadgeCount(count: number): string {
   return count > 99 ? '99+' : String(count);
 }
+
+/** Makes a line break fall before or after `text`, not inside it. */
+export function keepOnOneLine(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}

@@ -40,7 +40,7 @@ export function JobsScreen(): ReactElement {
           aria-label="Your profile"
           onPress={() => navigation.navigate('Tabs', { screen: 'Profile' })}
         >
-          <Avatar name={user.name} userRole={user.role} size={TOUCH_TARGET_SIZE} />
+          <Avatar name={user.name} userRole={user.role} size={TOUCH_TARGET_SIZE} isOnHeader />
         </Touchable>
       }
       headerBottom={

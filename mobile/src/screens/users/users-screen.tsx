@@ -52,7 +52,7 @@ export function UsersScreen(): ReactElement {
       </TabScrollView>
       <FloatingButton label="Add user" icon="person-add" onPress={() => navigation.navigate('AddUser')} />
       {isAddingBranch && (
-        <Sheet title="Add branch" onClose={() => setIsAddingBranch(false)}>
+        <Sheet title="Add branch" hasCloseButton onClose={() => setIsAddingBranch(false)}>
           <NewBranchForm onCreated={() => setIsAddingBranch(false)} />
         </Sheet>
       )}

@@ -8,6 +8,7 @@ import { DateField } from '../../components/common/forms/date-field';
 import { FormScreen } from '../../components/common/forms/form-screen';
 import { StackScreen } from '../../components/common/layout/stack-screen';
 import { JobLoader } from '../../components/jobs/job-loader';
+import { JobSummaryCard } from '../../components/workflow/job-summary-card';
 import { PersonField } from '../../components/workflow/person-field';
 import { useStackNavigation } from '../../hooks/common/use-stack-navigation';
 import { useZodForm } from '../../hooks/common/use-zod-form';
@@ -64,6 +65,7 @@ function AssignForm({ job, activeUsers }: { job: Job; activeUsers: User[] }): Re
       action={action}
       submitLabel={isReassign ? 'Save and notify' : 'Assign and notify'}
     >
+      <JobSummaryCard job={job} />
       <DateField name="scheduledAt" label={FIELD_LABELS.scheduledAt} mode="datetime" />
       <PersonField
         name="agentId"

@@ -47,6 +47,7 @@ export function SelectField({
         <Sheet
           title={isCreating ? creation.label : fieldProps.label}
           message={options.length === 0 && !isCreating ? emptyMessage : undefined}
+          hasCloseButton
           onClose={() => setSheetPage(null)}
         >
           {isCreating ? (

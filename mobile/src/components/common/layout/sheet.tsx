@@ -4,20 +4,31 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Row } from './row';
 import { createThemedStyles, DURATIONS_MS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../theme';
 import { AppText } from '../ui/app-text';
+import { IconButton } from '../ui/icon-button';
 
 interface SheetProps {
   title: string;
   message?: string;
   /** Shown above the title. */
   badge?: ReactNode;
+  /** For a sheet whose content has no button that closes it. */
+  hasCloseButton?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A bottom sheet that is open while mounted. */
-export function Sheet({ title, message, badge, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  message,
+  badge,
+  hasCloseButton,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
@@ -45,9 +56,20 @@ export function Sheet({ title, message, badge, onClose, children }: SheetProps):
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.large }]}
           >
             {badge}
-            <AppText role="heading" variant="screenTitle">
-              {title}
-            </AppText>
+            <Row>
+              <AppText role="heading" variant="screenTitle" style={styles.title}>
+                {title}
+              </AppText>
+              {hasCloseButton && (
+                <IconButton
+                  icon="close"
+                  label="Close sheet"
+                  color="secondaryText"
+                  onPress={onClose}
+                  style={styles.closeButton}
+                />
+              )}
+            </Row>
             {message ? <AppText color="secondaryText">{message}</AppText> : null}
             {children}
           </ScrollView>
@@ -66,5 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
+  title: { flex: 1 },
+  closeButton: { margin: -SPACING.gap },
   content: { gap: SPACING.gap, padding: SPACING.large, paddingTop: RADIUS.sheet },
 }));

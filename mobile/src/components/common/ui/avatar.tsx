@@ -11,6 +11,8 @@ interface AvatarProps {
   /** Decides the colour. Null greys the avatar out. */
   userRole: Role | null;
   size?: number;
+  /** Uses the surface colour, on which the initials stand out from a header. */
+  isOnHeader?: boolean;
 }
 
 const ROLE_TONES: Record<Role, Tone> = {
@@ -23,18 +25,25 @@ const ROLE_TONES: Record<Role, Tone> = {
   accountManager: 'review',
 };
 
-export function Avatar({ name, userRole, size = 40 }: AvatarProps): ReactElement {
+export function Avatar({ name, userRole, size = 40, isOnHeader }: AvatarProps): ReactElement {
   const colors = useColors();
   const tone = userRole ? ROLE_TONES[userRole] : 'neutral';
 
   return (
     <View
       aria-hidden
-      style={[styles.circle, { width: size, height: size, backgroundColor: colors[`${tone}Fill`] }]}
+      style={[
+        styles.circle,
+        {
+          width: size,
+          height: size,
+          backgroundColor: colors[isOnHeader ? 'surface' : (`${tone}Fill` as const)],
+        },
+      ]}
     >
       <AppText
         variant="cardTitle"
-        color={tone}
+        color={isOnHeader ? 'primaryText' : tone}
         isFitted
         style={{ fontSize: size * 0.36, lineHeight: size / 2 }}
       >

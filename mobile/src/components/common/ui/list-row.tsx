@@ -6,11 +6,13 @@ import { Icon } from './icon';
 import { Touchable } from './touchable';
 import { SPACING } from '../../../theme';
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   subtitle?: string | null;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Truncates the title and subtitle. By default they wrap. */
+  numberOfLines?: number;
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
@@ -55,13 +57,15 @@ export function RadioRow({
   );
 }
 
-function RowContent({ title, subtitle, leading, trailing }: ListRowProps): ReactElement {
+function RowContent({ title, subtitle, leading, trailing, numberOfLines }: ListRowProps): ReactElement {
   return (
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {subtitle ? <Caption>{subtitle}</Caption> : null}
+        <AppText variant="bodyStrong" numberOfLines={numberOfLines}>
+          {title}
+        </AppText>
+        {subtitle ? <Caption numberOfLines={numberOfLines}>{subtitle}</Caption> : null}
       </View>
       {trailing}
     </>

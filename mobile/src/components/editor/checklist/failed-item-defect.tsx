@@ -57,6 +57,7 @@ export function FailedItemDefect({
         <Sheet
           title="Link a defect"
           message={`Which defect explains “${CHECKLIST_ITEM_LABELS[itemKey]}”?`}
+          hasCloseButton
           onClose={() => setIsPickerOpen(false)}
         >
           <ListCard>
