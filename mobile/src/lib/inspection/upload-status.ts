@@ -33,12 +33,6 @@ export function describeSyncFailure({ task, reason }: SyncFailure): Notice {
     return { title: "Couldn't save on this phone", message: 'Free up some storage, then retry.' };
   }
   if (task.type !== 'upload') return API_ERROR_NOTICES[reason];
-  if (reason === 'invalidRequest') {
-    return {
-      title: `A photo is over ${MAX_PHOTO_BYTES / 1_000_000} MB`,
-      message: 'Edit the inspection and retake it.',
-    };
-  }
   const cause = reason === 'offline' ? 'The connection dropped' : API_ERROR_NOTICES[reason].title;
   return { title: "A photo didn't upload", message: `${cause}. Lotmark keeps trying.` };
 }
@@ -73,8 +67,8 @@ export function describeBlockedDraft(
     case 'photoFileMissing':
       return {
         ...options,
-        title: 'A photo is no longer on this phone',
-        message: 'Edit the inspection and retake it.',
+        title: 'A photo needs a retake',
+        message: `Its file is missing, or over ${MAX_PHOTO_BYTES / 1_000_000} MB.`,
       };
     case 'inspectionRefused':
       return { ...options, ...API_ERROR_NOTICES.invalidInspection };

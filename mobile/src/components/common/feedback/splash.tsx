@@ -1,20 +1,20 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { FIXED_COLORS } from '../../../theme';
+import { createThemedStyles } from '../../../theme';
 import { AppLogo } from '../../artwork/app-logo';
 
-/** Continues the native splash screen while fonts and stored data load. */
+/** Continues the native splash screen of app.json while fonts and stored data load. */
 export function Splash(): ReactElement {
+  const styles = useStyles();
+
   return (
     <View accessible role="progressbar" aria-label="Opening Lotmark" style={styles.screen}>
-      <StatusBar style="light" />
-      <AppLogo size={112} />
+      <AppLogo size={120} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: FIXED_COLORS.brand },
-});
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.background },
+}));
