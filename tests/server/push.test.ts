@@ -7,6 +7,7 @@ import { createJobInStatus } from '../support/emulator/jobs';
 import { createUserSession, resetWithTeam } from '../support/emulator/team';
 
 const POLL_INTERVAL_MS = 50;
+const POLL_TIMEOUT_MS = 45_000;
 
 let team;
 let token;
@@ -20,7 +21,8 @@ beforeEach(() => {
 });
 
 async function waitUntil(predicate) {
-  while (!(await predicate())) await setTimeout(POLL_INTERVAL_MS);
+  const signal = AbortSignal.timeout(POLL_TIMEOUT_MS);
+  while (!(await predicate())) await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
 }
 
 async function listSentPushes(job) {
