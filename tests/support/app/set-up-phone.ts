@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+
+import { createPhone } from './phone';
+import { resetWithTeam } from '../emulator/team';
+
+/** Covers the start of a function's process on a busy machine. */
+const QUERY_TIMEOUT_MS = 20_000;
+
+/**
+ * Gives each test of the file a new phone, and empty emulators with a session for each role.
+ * A test fails if the app logs a warning or reports an error that the test has not cleared.
+ */
+export function setUpPhoneAndTeam() {
+  const phone = {};
+  const team = {};
+  const consoleSpies = [jest.spyOn(console, 'warn'), jest.spyOn(console, 'error')];
+  configure({ asyncUtilTimeout: QUERY_TIMEOUT_MS });
+
+  beforeEach(async () => {
+    // Real listeners update the app at any time, so updates outside `act` are expected.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    jest.clearAllMocks();
+    await AsyncStorage.clear();
+    Object.assign(phone, createPhone());
+    Object.assign(team, await resetWithTeam());
+  });
+
+  afterEach(async () => {
+    await phone.killApp();
+    for (const spy of [...consoleSpies, phone.crashReporter.reportError]) expect(spy).not.toHaveBeenCalled();
+  });
+
+  return { phone, team };
+}
