@@ -69,5 +69,7 @@ export interface SampleJob {
   /** When the inspection is due: at an hour of a day relative to today, or relative to now. */
   due: { dayOffset: number; hour: number } | { hourOffset: number };
   /** What happened after the customer's request, in order. */
+  /** Moves a job whose inspection is still ahead to the top of the list. */
+  requestAgeMinutes?: number;
   steps: SampleStep[];
 }

@@ -32,8 +32,9 @@ export function getDueDate({ due }: SampleJob, now: Date): Date {
     : addHours(startOfDay(addDays(now, due.dayOffset)), due.hour);
 }
 
-/** At least a day ago, so that the steps before the inspection are in the past too. */
-export function getRequestDate(dueDate: Date, now: Date): Date {
+/** By default at least a day ago, so that the steps before the inspection are in the past too. */
+export function getRequestDate({ requestAgeMinutes }: SampleJob, dueDate: Date, now: Date): Date {
+  if (requestAgeMinutes) return addMinutes(now, -requestAgeMinutes);
   return min([addMinutes(dueDate, -REQUEST_LEAD_MINUTES), addDays(now, -1)]);
 }
 

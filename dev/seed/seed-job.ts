@@ -10,7 +10,7 @@ import type { Company } from './seed-company';
 
 export async function seedJob(company: Company, sample: SampleJob, now: Date): Promise<Job> {
   const dueDate = getDueDate(sample, now);
-  let date = getRequestDate(dueDate, now);
+  let date = getRequestDate(sample, dueDate, now);
 
   const callAsCustomer = createInProcessCall(company.users[sample.customer], date);
   let { job } = await callAsCustomer('createJob', {

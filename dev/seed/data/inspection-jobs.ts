@@ -31,6 +31,7 @@ export const INSPECTION_JOBS: SampleJob[] = [
     source: NORTHGATE_AUCTIONS,
     lotOrStock: '214',
     due: { hourOffset: 2 },
+    requestAgeMinutes: 140,
     steps: [
       ...STEPS_TO_ASSIGNED,
       { action: 'comment', author: 'customer', text: 'Could you check that both keys are with the car?' },

@@ -21,7 +21,11 @@ export function JobHero({ job }: { job: Job }): ReactElement {
   return (
     <ListCard>
       <View>
-        <JobPicture photoKey={coverPhotoKey} style={[styles.picture, !coverPhotoKey && styles.outline]} />
+        <JobPicture
+          photoKey={coverPhotoKey}
+          isLarge
+          style={[styles.picture, !coverPhotoKey && styles.outline]}
+        />
         <View style={styles.status}>
           <StatusChip status={job.status} />
         </View>

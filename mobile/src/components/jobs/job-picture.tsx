@@ -3,17 +3,27 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 import { SlotOutline } from '../artwork/slot-outline';
+import { PhotoImage } from '../photos/photo-image';
 import { Thumbnail } from '../photos/thumbnail';
 
 interface JobPictureProps {
   photoKey: string | null | undefined;
+  /** Draws the full-size photo over the thumbnail, which would look blurred at screen width. */
+  isLarge?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
 /** The cover photo, or the outline of a car until there is one. */
-export function JobPicture({ photoKey, style }: JobPictureProps): ReactElement {
+export function JobPicture({ photoKey, isLarge, style }: JobPictureProps): ReactElement {
   const styles = useStyles();
-  if (photoKey) return <Thumbnail photoKey={photoKey} style={style} />;
+
+  if (photoKey) {
+    return (
+      <Thumbnail photoKey={photoKey} style={style}>
+        {isLarge && <PhotoImage photoKey={photoKey} size="full" renderFailure={() => null} />}
+      </Thumbnail>
+    );
+  }
 
   return (
     <View style={[styles.placeholder, style]}>

@@ -12,16 +12,21 @@ import { DURATIONS_MS } from '../../theme';
 interface PhotoImageProps {
   photoKey: string;
   size: 'thumbnail' | 'full';
+  contentFit?: ImageContentFit;
   renderFailure: (retry: () => void) => ReactNode;
 }
 
 /** Fills its parent with a photo: from this phone's file while a draft has one, otherwise from the bucket. */
-export function PhotoImage({ photoKey, size, renderFailure }: PhotoImageProps): ReactElement {
+export function PhotoImage({
+  photoKey,
+  size,
+  contentFit = 'cover',
+  renderFailure,
+}: PhotoImageProps): ReactElement {
   const { photoFileStore } = useServices();
   const state = useDrafts(
     (drafts) => Object.values(drafts).find((draft) => photoKey in draft.photoStates)?.photoStates[photoKey],
   );
-  const contentFit = size === 'full' ? 'contain' : 'cover';
 
   if (state === 'captured' || state === 'compressed' || state === 'uploaded') {
     const fileName = getPhotoFileNames(photoKey)[state === 'captured' ? 'original' : size];
@@ -42,9 +47,8 @@ export function PhotoImage({ photoKey, size, renderFailure }: PhotoImageProps): 
   );
 }
 
-interface RemoteImageProps extends Pick<PhotoImageProps, 'renderFailure'> {
+interface RemoteImageProps extends Pick<PhotoImageProps, 'contentFit' | 'renderFailure'> {
   mediaKey: string;
-  contentFit: ImageContentFit;
 }
 
 function RemoteImage({ mediaKey, contentFit, renderFailure }: RemoteImageProps): ReactNode {

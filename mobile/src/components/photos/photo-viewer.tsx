@@ -25,7 +25,7 @@ export function PhotoViewer({ photos, initialPhotoKey, renderActions }: PhotoVie
     return (
       <View aria-label={title} style={{ width: viewport?.width, height: viewport?.height }}>
         <ActivityIndicator aria-hidden color={FIXED_COLORS.white} style={StyleSheet.absoluteFill} />
-        <PhotoImage photoKey={key} size="full" renderFailure={renderFailure} />
+        <PhotoImage photoKey={key} size="full" contentFit="contain" renderFailure={renderFailure} />
       </View>
     );
   }

@@ -1,6 +1,6 @@
 import type { Job } from '@lotmark/domain';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { useCurrentUser } from '../../context/auth-context';
 import { useDraftManager } from '../../context/drafts-context';
@@ -14,18 +14,20 @@ import { usePagedQuery, type PagedResult } from '../common/use-paged-query';
 /** Shows the matching stored jobs until the server answers. `filter` must be memoized. */
 export function useJobList(filter: JobFilter): PagedResult<Job> {
   const firestore = useFirestore();
-  const user = useCurrentUser();
+  const { id, role, branchId } = useCurrentUser();
+  // Another change to the user document must not restart the list from its first page.
+  const actor = useMemo(() => ({ id, role, branchId }), [id, role, branchId]);
   const { store } = useDraftManager();
   const storedJobs = [...getCachedJobs(useQueryClient()).values()];
   const result = usePagedQuery(
     useCallback(
-      (limit: number) => createJobListQuery(firestore, user, filter, limit),
-      [firestore, user, filter],
+      (limit: number) => createJobListQuery(firestore, actor, filter, limit),
+      [firestore, actor, filter],
     ),
   );
 
   const serverJobs = result.failure === null ? result.data : undefined;
-  const jobs = serverJobs ?? selectJobs(storedJobs, getJobCriteria(user, filter));
+  const jobs = serverJobs ?? selectJobs(storedJobs, getJobCriteria(actor, filter));
   const matches =
     filter.kind === 'search' ? addDraftMatches(jobs, filter.token, storedJobs, store.listDrafts()) : jobs;
 

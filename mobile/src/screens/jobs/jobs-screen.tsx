@@ -30,6 +30,7 @@ export function JobsScreen(): ReactElement {
   const result = useJobList(filter);
   const awaitingJobs = useJobsAwaiting(user);
   const hasJobs = result.data !== undefined && result.data.length > 0;
+  const hasNoJobsAtAll = filter.kind === 'all' && result.data?.length === 0;
 
   return (
     <TabScreen
@@ -45,8 +46,10 @@ export function JobsScreen(): ReactElement {
       }
       headerBottom={
         <>
-          <SearchBox placeholder="VIN, plate or lot" value={searchText} onChangeText={setSearchText} />
-          {filter.kind !== 'search' && (hasJobs || filter.kind !== 'all') && (
+          {!hasNoJobsAtAll && (
+            <SearchBox placeholder="VIN, plate or lot" value={searchText} onChangeText={setSearchText} />
+          )}
+          {!hasNoJobsAtAll && filter.kind !== 'search' && (
             <JobFilterChips filter={filter} onChange={setChipFilter} />
           )}
           <UploadBanner fallback={<StaleDataBanner result={result} />} />
