@@ -1,6 +1,7 @@
 import { getPhotoFileNames } from './photo-file-names';
 import { FAULT_DELAY_MS } from '../../../../tests/support/drafts/fault-injector';
 import { flushDeviceCalls, setUpInspection } from '../../../../tests/support/drafts/set-up-device';
+import { buildDraft } from '../../../../tests/support/factories/draft';
 
 jest.useFakeTimers();
 
@@ -57,6 +58,19 @@ it('repeats a failed write within 5 seconds', async () => {
 
   expect(device.getSaveStatus(draftId)).toBe('saved');
   expect(device.readStoredDraft(draftId).inspection.plate).toBe('KX 482 TD');
+});
+
+it('clears the failed status of a draft that is deleted before its first write succeeds', async () => {
+  const { device } = await setUpInspection({ isOnline: false });
+  const draft = buildDraft({ jobId: 'job-2' });
+  device.storage.isFull = true;
+  device.manager.store.addDraft(draft);
+  await flushDeviceCalls();
+
+  device.manager.store.deleteDraft(draft.id);
+  await flushDeviceCalls();
+
+  expect(device.getSaveStatus(draft.id)).toBe('saved');
 });
 
 it('coalesces a burst of changes into one write', async () => {

@@ -35,10 +35,17 @@ export function startDraftAutosave(
     return store.getDraft(draftId) === storedDrafts.get(draftId);
   }
 
+  function hasFailed(draftId: string): boolean {
+    return statuses.getState()[draftId] === 'failed';
+  }
+
   async function writeLatestValue(draftId: string): Promise<boolean> {
     const draft = store.getDraft(draftId);
     const previousDraft = storedDrafts.get(draftId);
-    if (draft === previousDraft) return true;
+    if (draft === previousDraft) {
+      statuses.setState({ [draftId]: 'saved' });
+      return true;
+    }
 
     try {
       await (draft ? draftStorage.writeDraft(draft) : draftStorage.removeDraft(draftId));
@@ -66,10 +73,14 @@ export function startDraftAutosave(
   }
 
   async function saveChangedDrafts(): Promise<void> {
-    const draftIds = new Set([...storedDrafts.keys(), ...Object.keys(store.state.getState())]);
-    const changedIds = [...draftIds].filter((draftId) => !isSaved(draftId));
+    const draftIds = new Set([
+      ...storedDrafts.keys(),
+      ...Object.keys(store.state.getState()),
+      ...Object.keys(statuses.getState()),
+    ]);
+    const changedIds = [...draftIds].filter((draftId) => !isSaved(draftId) || hasFailed(draftId));
     for (const draftId of changedIds) {
-      if (statuses.getState()[draftId] !== 'failed') statuses.setState({ [draftId]: 'saving' });
+      if (!hasFailed(draftId)) statuses.setState({ [draftId]: 'saving' });
     }
     await Promise.all(changedIds.map(saveDraft));
   }

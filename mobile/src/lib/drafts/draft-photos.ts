@@ -3,10 +3,10 @@ import type { Photo } from '@lotmark/domain';
 import type { Draft, PhotoState } from './draft';
 import type { ImageSize } from '../../services/photo-file-store/photo-file-store';
 
-export function listPhotoKeysInState(draft: Draft, ...states: PhotoState[]): string[] {
-  return Object.entries(draft.photoStates)
-    .filter(([, state]) => states.includes(state))
-    .map(([photoKey]) => photoKey);
+export function listPhotoKeysInState({ photoStates }: Draft, ...states: PhotoState[]): string[] {
+  return Object.keys(photoStates).filter((photoKey) =>
+    states.some((state) => photoStates[photoKey] === state),
+  );
 }
 
 export function countPendingPhotos(draft: Draft): number {
