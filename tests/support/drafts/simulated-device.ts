@@ -8,8 +8,12 @@ import { createMemoryPhotoFileStore } from '../../../dev/fakes/memory-photo-file
 import { startDraftManager } from '../../../mobile/src/lib/sync/draft-manager';
 import { buildJob } from '../factories/job';
 
-/** A phone that runs the real draft manager under Jest's fake timers. Storage and files outlive a kill. */
-export function createSimulatedDevice({ jobs = [buildJob()], isOnline = true } = {}) {
+/** A phone that runs the real draft manager. Storage and files outlive a kill. */
+export function createSimulatedDevice({
+  jobs = [buildJob()],
+  server = createFakeServer(jobs),
+  isOnline = true,
+} = {}) {
   const { runCall, ...faultControls } = createFaultInjector({
     onCall: (call) => device.onCall(call),
     killProcess,
@@ -65,7 +69,7 @@ export function createSimulatedDevice({ jobs = [buildJob()], isOnline = true } =
 
   const device = {
     ...faultControls,
-    server: createFakeServer(jobs),
+    server,
     storage: createMemoryStorage(),
     photoFileStore: createMemoryPhotoFileStore(),
     /** Null while the process is not running. */
