@@ -60,6 +60,7 @@ describe('a valid submit', () => {
       grade: 'B',
       defectCount: 1,
       repairTotalCents: 28_000,
+      unestimatedDefectCount: 0,
     });
   });
 

@@ -100,6 +100,7 @@ describe('summarizeInspection', () => {
       odometerKm: inspection.odometerKm,
       defectCount: 2,
       repairTotalCents: 37_000,
+      unestimatedDefectCount: 0,
       coverPhotoKey: inspection.photos.find((photo) => photo.slot === 'left').key,
     });
   });

@@ -1,5 +1,5 @@
 import { CHECKLIST_ITEM_KEYS } from './checklist-items';
-import { getRepairTotalCents } from './defect';
+import { estimateRepairs } from './defect';
 import {
   inspectionInputSchema,
   inspectionSchema,
@@ -65,7 +65,7 @@ export function summarizeInspection(inspection: Inspection): InspectionSummary {
     grade: inspection.grade,
     odometerKm: inspection.odometerKm,
     defectCount: inspection.defects.length,
-    repairTotalCents: getRepairTotalCents(inspection.defects),
+    ...estimateRepairs(inspection.defects),
     coverPhotoKey: findCoverPhoto(inspection.photos)?.key ?? null,
   };
 }

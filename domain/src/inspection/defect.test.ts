@@ -1,4 +1,4 @@
-import { defectFormSchema, getRepairTotalCents } from './defect';
+import { defectFormSchema, estimateRepairs } from './defect';
 import { buildDefect } from '../../../tests/support/factories/inspection';
 import { getFieldErrors } from '../test-support/schema-errors';
 
@@ -45,10 +45,10 @@ describe('defectFormSchema', () => {
   });
 });
 
-describe('getRepairTotalCents', () => {
+describe('estimateRepairs', () => {
   it('sums the defects that have an estimate', () => {
     const defects = [28_000, null, 4_550].map((estimatedCostCents) => buildDefect({ estimatedCostCents }));
 
-    expect(getRepairTotalCents(defects)).toBe(32_550);
+    expect(estimateRepairs(defects)).toEqual({ repairTotalCents: 32_550, unestimatedDefectCount: 1 });
   });
 });

@@ -68,6 +68,15 @@ export const defectFormSchema = z.object({
 export type DefectFormInput = z.input<typeof defectFormSchema>;
 export type DefectFormOutput = z.output<typeof defectFormSchema>;
 
-export function getRepairTotalCents(defects: Defect[]): number {
-  return defects.reduce((total, defect) => total + (defect.estimatedCostCents ?? 0), 0);
+export interface RepairEstimate {
+  repairTotalCents: number;
+  /** The defects that the total does not cover. */
+  unestimatedDefectCount: number;
+}
+
+export function estimateRepairs(defects: Defect[]): RepairEstimate {
+  return {
+    repairTotalCents: defects.reduce((total, defect) => total + (defect.estimatedCostCents ?? 0), 0),
+    unestimatedDefectCount: defects.filter((defect) => defect.estimatedCostCents === null).length,
+  };
 }

@@ -50,7 +50,12 @@ export type Inspection = z.infer<typeof inspectionSchema>;
 /** The part of the latest submitted revision that the job document carries for cards and forms. */
 export const inspectionSummarySchema = inspectionSchema
   .pick({ revision: true, vin: true, plate: true, grade: true, odometerKm: true })
-  .extend({ defectCount: z.int(), repairTotalCents: z.int(), coverPhotoKey: photoKeySchema.nullable() });
+  .extend({
+    defectCount: z.int(),
+    repairTotalCents: z.int(),
+    unestimatedDefectCount: z.int(),
+    coverPhotoKey: photoKeySchema.nullable(),
+  });
 export type InspectionSummary = z.infer<typeof inspectionSummarySchema>;
 
 export const EMPTY_INSPECTION_INPUT: InspectionInput = {

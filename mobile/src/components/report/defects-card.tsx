@@ -1,7 +1,7 @@
-import { formatMoney, getRepairTotalCents, type Defect } from '@lotmark/domain';
+import { estimateRepairs, type Defect } from '@lotmark/domain';
 import type { ReactElement } from 'react';
 
-import { formatMissingEstimates } from '../../lib/format/format-job';
+import { formatMissingEstimates, formatRepairTotal } from '../../lib/format/format-repairs';
 import { SectionTitle } from '../common/layout/section-title';
 import { AppText } from '../common/ui/app-text';
 import { CardSection, ListCard } from '../common/ui/card';
@@ -51,10 +51,10 @@ export function DefectsCard({ defects, currency, onPhotoPress }: DefectsCardProp
       ))}
       <ListRow
         title="Repair total"
-        subtitle={formatMissingEstimates(defects)}
+        subtitle={formatMissingEstimates(estimateRepairs(defects))}
         trailing={
           <AppText variant="cardTitle" isTabular>
-            {formatMoney(getRepairTotalCents(defects), currency)}
+            {formatRepairTotal(estimateRepairs(defects), currency)}
           </AppText>
         }
       />

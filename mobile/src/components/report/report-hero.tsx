@@ -1,7 +1,6 @@
 import {
   formatCount,
-  formatMoney,
-  getRepairTotalCents,
+  estimateRepairs,
   GRADE_LABELS,
   PHOTO_SLOT_LABELS,
   type Inspection,
@@ -10,6 +9,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatKm } from '../../lib/format/format-job';
+import { formatRepairTotal } from '../../lib/format/format-repairs';
 import { listGalleryPhotos } from '../../lib/report/gallery-photos';
 import { SPACING } from '../../theme';
 import { Row } from '../common/layout/row';
@@ -57,7 +57,7 @@ export function ReportHero({ inspection, currency, onPhotoPress }: ReportHeroPro
           stats={[
             { label: 'Grade', value: GRADE_LABELS[inspection.grade] },
             { label: 'Odometer', value: formatKm(inspection.odometerKm) },
-            { label: 'Repairs', value: formatMoney(getRepairTotalCents(inspection.defects), currency) },
+            { label: 'Repairs', value: formatRepairTotal(estimateRepairs(inspection.defects), currency) },
           ]}
         />
       </Row>

@@ -2,7 +2,6 @@ import {
   formatCount,
   formatInteger,
   SOURCE_TYPE_LABELS,
-  type Defect,
   type InspectionSummary,
   type Job,
 } from '@lotmark/domain';
@@ -38,10 +37,4 @@ export function formatDefectCount(defectCount: number): string {
 
 export function formatInspectionSummary({ odometerKm, defectCount }: InspectionSummary): string {
   return joinDetails(formatKm(odometerKm), formatDefectCount(defectCount));
-}
-
-/** Qualifies a repair total that does not cover every defect. */
-export function formatMissingEstimates(defects: Defect[]): string | null {
-  const missingCount = defects.filter((defect) => defect.estimatedCostCents === null).length;
-  return missingCount === 0 ? null : `${formatCount(missingCount, 'defect')} without an estimate`;
 }

@@ -9,6 +9,7 @@ import {
 import type { Detail } from '../format/detail';
 import { formatDate, formatDayAndTime } from '../format/format-date';
 import { formatYearRange } from '../format/format-job';
+import { formatRepairTotal } from '../format/format-repairs';
 
 export function listRequestDetails(job: Job): Detail[] {
   return [
@@ -36,15 +37,13 @@ export function listPurchaseDetails(job: Job): Detail[] {
 
 /** The repairs and the maximum show as a dash until they are known. */
 export function listPrices(job: Job): { label: string; value: string }[] {
+  const { currency, inspectionSummary, maxPriceCents, finalPriceCents } = job;
   const prices = [
-    { label: 'Budget', cents: job.budgetCents },
-    { label: 'Repairs', cents: job.inspectionSummary?.repairTotalCents ?? null },
-    { label: 'Maximum', cents: job.maxPriceCents },
+    { label: 'Budget', value: formatMoney(job.budgetCents, currency) },
+    { label: 'Repairs', value: inspectionSummary ? formatRepairTotal(inspectionSummary, currency) : '–' },
+    { label: 'Maximum', value: maxPriceCents === null ? '–' : formatMoney(maxPriceCents, currency) },
   ];
-  if (job.finalPriceCents !== null) prices.push({ label: 'Final price', cents: job.finalPriceCents });
-
-  return prices.map(({ label, cents }) => ({
-    label,
-    value: cents === null ? '–' : formatMoney(cents, job.currency),
-  }));
+  if (finalPriceCents !== null)
+    prices.push({ label: 'Final price', value: formatMoney(finalPriceCents, currency) });
+  return prices;
 }

@@ -37,7 +37,11 @@ export function ChoiceChip({
     >
       <Row style={styles.labelRow}>
         {icon && <Icon name={icon} size={18} color={color} />}
-        <AppText variant="label" color={detail && !isSelected ? 'text' : color}>
+        <AppText
+          variant="label"
+          color={detail && !isSelected ? 'text' : color}
+          isFitted={detail !== undefined}
+        >
           {label}
         </AppText>
       </Row>

@@ -15,6 +15,10 @@ interface AppTextProps extends TextProps {
 
 const FITTED_PROPS: TextProps = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
+/** Text from this size up is already large, so it scales less than body text, as the system's titles do. */
+const LARGE_FONT_SIZE = 20;
+const MAX_LARGE_FONT_SCALE = 1.4;
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -28,6 +32,9 @@ export function AppText({
 
   return (
     <Text
+      maxFontSizeMultiplier={
+        TEXT_VARIANTS[variant].fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : undefined
+      }
       {...(isFitted && FITTED_PROPS)}
       {...textProps}
       style={[

@@ -1,7 +1,6 @@
 import {
   CHECKLIST_MARKS,
-  formatMoney,
-  getRepairTotalCents,
+  estimateRepairs,
   GRADE_LABELS,
   GRADES,
   suggestGrade,
@@ -13,6 +12,7 @@ import type { ReactElement } from 'react';
 import { useDraft, useDraftEditor } from '../../../context/draft-scope';
 import { playSelectionHaptic } from '../../../lib/device/haptics';
 import { formatDefectCount } from '../../../lib/format/format-job';
+import { formatRepairTotal } from '../../../lib/format/format-repairs';
 import { joinDetails } from '../../../lib/format/format-text';
 import { describeDraftError } from '../../../lib/inspection/describe-draft-error';
 import { createThemedStyles, GRADE_TONES, RADIUS, SOLID_COLORS, SPACING } from '../../../theme';
@@ -38,7 +38,7 @@ export function GradeCard({ wasSubmitRefused }: { wasSubmitRefused: boolean }): 
   const editor = useDraftEditor();
   const { grade, checklist, defects } = useDraft((draft) => draft.inspection);
   const currency = useDraft((draft) => draft.job.currency);
-  const repairTotalCents = getRepairTotalCents(defects);
+  const repairs = estimateRepairs(defects);
   const [error] = grade !== null || wasSubmitRefused ? validateGrade({ grade, defects }) : [];
 
   function selectGrade(option: Grade): void {
@@ -82,7 +82,7 @@ export function GradeCard({ wasSubmitRefused }: { wasSubmitRefused: boolean }): 
           tone="neutral"
           label={joinDetails(
             formatDefectCount(defects.length),
-            repairTotalCents > 0 && formatMoney(repairTotalCents, currency),
+            repairs.repairTotalCents > 0 && formatRepairTotal(repairs, currency),
           )}
         />
       </Row>
@@ -94,6 +94,7 @@ const useStyles = createThemedStyles((colors) => ({
   option: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: 44,
     alignItems: 'center',
     paddingHorizontal: 2,
     paddingVertical: SPACING.gap,

@@ -7,7 +7,6 @@ import { formatKm } from '../../../lib/format/format-job';
 import { Field } from '../../common/forms/field';
 import { TextBox } from '../../common/forms/text-box';
 import { Flex, Row } from '../../common/layout/row';
-import { Caption } from '../../common/ui/app-text';
 import { SegmentedControl } from '../../common/ui/segmented-control';
 
 const UNIT_OPTIONS = odometerUnitSchema.options.map((unit) => ({ value: unit, label: unit }));
@@ -28,7 +27,11 @@ export function OdometerField({ wasSubmitRefused, autoFocus }: OdometerFieldProp
   const reading = odometerInputSchema.safeParse(text).data;
 
   return (
-    <Field label="Odometer" error={error}>
+    <Field
+      label="Odometer"
+      error={error}
+      hint={reading === undefined ? null : `Read as ${formatKm(convertToKm(reading, unit))}`}
+    >
       <Row>
         <Flex>
           <TextBox
@@ -40,9 +43,6 @@ export function OdometerField({ wasSubmitRefused, autoFocus }: OdometerFieldProp
             autoFocus={autoFocus}
             inputMode="decimal"
             isInvalid={error !== null}
-            trailing={
-              reading !== undefined && <Caption isTabular>{formatKm(convertToKm(reading, unit))}</Caption>
-            }
           />
         </Flex>
         <View style={styles.unitSwitch}>

@@ -56,6 +56,8 @@ export function VinCard({ wasSubmitRefused, autoFocus }: VinCardProps): ReactEle
         autoCapitalize="characters"
         autoCorrect={false}
         spellCheck={false}
+        // All 17 characters must stay in view.
+        maxFontSizeMultiplier={1.4}
         isInvalid={errorMessage !== undefined}
         trailing={isChecked && <Icon name="checkmark-circle" size={22} color="success" />}
         style={typedVin !== '' && styles.vin}

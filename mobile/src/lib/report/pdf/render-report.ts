@@ -2,7 +2,7 @@ import {
   CHECKLIST_MARK_LABELS,
   formatMoney,
   getJobTitle,
-  getRepairTotalCents,
+  estimateRepairs,
   SEVERITY_LABELS,
   type Defect,
 } from '@lotmark/domain';
@@ -12,7 +12,7 @@ import { renderSummary } from './render-summary';
 import type { ReportContent } from './report-content';
 import { REPORT_STYLES } from './report-styles';
 import { MARK_TONES, SEVERITY_TONES } from '../../../theme/tones';
-import { formatMissingEstimates } from '../../format/format-job';
+import { formatMissingEstimates, formatRepairTotal } from '../../format/format-repairs';
 import { joinDetails } from '../../format/format-text';
 import { formatDefectTitle, listCaptionedPhotos } from '../../inspection/photo-captions';
 import { listFindings, listOkItemsByGroup, type ChecklistFinding } from '../checklist-findings';
@@ -44,8 +44,10 @@ function renderDefects(content: ReportContent): Html {
       ${defects.map((defect, index) => renderDefect(defect, index, content))}
       <tr>
         <td><b>Repair total</b></td>
-        <td class="muted">${formatMissingEstimates(defects)}</td>
-        <td class="end nowrap"><b>${formatMoney(getRepairTotalCents(defects), content.job.currency)}</b></td>
+        <td class="muted">${formatMissingEstimates(estimateRepairs(defects))}</td>
+        <td class="end nowrap">
+          <b>${formatRepairTotal(estimateRepairs(defects), content.job.currency)}</b>
+        </td>
       </tr>
     </table>`;
 }

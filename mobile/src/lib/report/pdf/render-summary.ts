@@ -1,8 +1,7 @@
 import {
   CHECKLIST_ITEM_KEYS,
-  formatMoney,
   getJobTitle,
-  getRepairTotalCents,
+  estimateRepairs,
   GRADE_LABELS,
   listItemsWithMark,
 } from '@lotmark/domain';
@@ -15,6 +14,7 @@ import { GRADE_TONES } from '../../../theme/tones';
 import type { Detail } from '../../format/detail';
 import { formatDate } from '../../format/format-date';
 import { formatJobSubtitle, formatKm } from '../../format/format-job';
+import { formatRepairTotal } from '../../format/format-repairs';
 import { joinDetails } from '../../format/format-text';
 import { listGalleryPhotos } from '../gallery-photos';
 import { listVehicleDetails, VIN_OVERRIDE_NOTICE } from '../vehicle-details';
@@ -66,7 +66,10 @@ function listStats({ job, inspection }: ReportContent): Detail[] {
     { label: 'Odometer', value: formatKm(inspection.odometerKm) },
     { label: 'Checklist', value: `${okCount} of ${CHECKLIST_ITEM_KEYS.length} OK` },
     { label: 'Apparent defects', value: String(inspection.defects.length) },
-    { label: 'Estimated repairs', value: formatMoney(getRepairTotalCents(inspection.defects), job.currency) },
+    {
+      label: 'Estimated repairs',
+      value: formatRepairTotal(estimateRepairs(inspection.defects), job.currency),
+    },
   ];
 }
 
