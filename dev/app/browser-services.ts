@@ -63,7 +63,10 @@ async function readObjectUrl(objectUrl: string): Promise<Uint8Array<ArrayBuffer>
   return response.bytes();
 }
 
-/** react-native-web derives `AppState` changes from this event. */
+/** Sends the app to the background and back. react-native-web derives `AppState` from the page's visibility. */
 function emitAppForeground(): void {
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+  document.dispatchEvent(new Event('visibilitychange'));
+  Reflect.deleteProperty(document, 'visibilityState');
   document.dispatchEvent(new Event('visibilitychange'));
 }
