@@ -58,8 +58,8 @@ function serializeNewestQueries(client: PersistedClient): string {
   const newestFirst = [...client.clientState.queries].sort(
     (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   );
-  return JSON.stringify({
-    ...client,
-    clientState: { mutations: [], queries: trimToSize(newestFirst, MAX_PERSISTED_BYTES) },
-  });
+  const serialize = (queries: unknown[]): string =>
+    JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+
+  return serialize(trimToSize(newestFirst, MAX_PERSISTED_BYTES - serialize([]).length));
 }
