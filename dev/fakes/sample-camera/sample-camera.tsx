@@ -75,14 +75,14 @@ function SamplePicture({ uri }: { uri: string }): ReactNode {
   return (
     <>
       <View style={styles.edge}>
-        <Image source={{ uri }} resizeMode="stretch" style={[styles.stretched, { transformOrigin: 'top' }]} />
+        <Image source={{ uri }} style={[styles.stretched, { top: 0, transformOrigin: 'top' }]} />
       </View>
       <Image source={{ uri }} style={styles.picture} />
       <View style={styles.edge}>
         <Image
           source={{ uri }}
-          resizeMode="stretch"
-          style={[styles.stretched, { transformOrigin: 'bottom' }]}
+
+          style={[styles.stretched, { bottom: 0, transformOrigin: 'bottom' }]}
         />
       </View>
     </>
@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
   preview: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   picture: { width: '100%', aspectRatio: 4 / 3, marginVertical: -1 },
   edge: { flex: 1, overflow: 'hidden' },
-  stretched: { flex: 1, transform: [{ scaleY: 100 }] },
+  stretched: { position: 'absolute', width: '100%', aspectRatio: 4 / 3, transform: [{ scaleY: 100 }] },
 });
