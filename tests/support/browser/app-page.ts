@@ -27,6 +27,13 @@ export class AppPage {
     await expect(this.getText(text)).toBeVisible();
   }
 
+  async scrollToHeading(name: string) {
+    await this.page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
+      heading.style.scrollMarginTop = '28px';
+      heading.scrollIntoView();
+    });
+  }
+
   async tapButton(name: TextMatcher) {
     await this.getButton(name).tap();
   }
