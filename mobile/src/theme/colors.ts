@@ -30,7 +30,7 @@ const lightColors = {
   neutralFill: '#EEF1F5',
 
   diagramLine: '#64748B',
-  diagramGlass: '#DBEAFE',
+  diagramGlass: '#E8EEF6',
   minorPanel: '#A9CCFD',
   moderatePanel: '#FDE68A',
   majorPanel: '#FCB4B4',
@@ -69,7 +69,7 @@ const darkColors: Colors = {
   neutralFill: '#1D283E',
 
   diagramLine: '#8897AF',
-  diagramGlass: '#1F2F52',
+  diagramGlass: '#222E47',
   minorPanel: '#1E4BA8',
   moderatePanel: '#7A5410',
   majorPanel: '#872527',

@@ -18,6 +18,8 @@ interface CameraViewfinderProps {
   overlay: ReactNode;
   /** The controls beneath the preview. */
   children: ReactNode;
+  /** Shown beneath the message while there is no preview. */
+  fallbackControls?: ReactNode;
 }
 
 /** A camera screen with its torch, and its permission and error states. */
@@ -28,6 +30,7 @@ export function CameraViewfinder({
   previewProps,
   overlay,
   children,
+  fallbackControls,
 }: CameraViewfinderProps): ReactElement {
   const { camera, crashReporter, systemSettings } = useServices();
   const permission = useCameraPermission();
@@ -55,7 +58,7 @@ export function CameraViewfinder({
           <DarkMessage
             icon="videocam-off-outline"
             title="Camera access is off"
-            message="Allow the camera in Settings to take photos. The VIN can be typed without it."
+            message="Allow the camera in Settings to scan the VIN and take photos."
           >
             <Button label="Open Settings" icon="settings-outline" onPress={systemSettings.openAppSettings} />
           </DarkMessage>
@@ -69,6 +72,7 @@ export function CameraViewfinder({
             <Button label="Try again" icon="refresh" onPress={() => setHasFailed(false)} />
           </DarkMessage>
         )}
+        {fallbackControls}
       </DarkScreen>
     );
   }

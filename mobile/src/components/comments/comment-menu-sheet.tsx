@@ -10,6 +10,7 @@ import { SheetForm } from '../common/forms/sheet-form';
 import { TextField } from '../common/forms/text-field';
 import { Sheet } from '../common/layout/sheet';
 import { Button } from '../common/ui/button';
+import { IconBadge } from '../common/ui/icon-badge';
 
 const commentFormSchema = z.object({ text: commentTextSchema });
 
@@ -56,7 +57,12 @@ export function CommentMenuSheet({
       );
     case 'delete':
       return (
-        <Sheet title="Delete this comment?" message="Its text is erased for everyone." onClose={onClose}>
+        <Sheet
+          title="Delete this comment?"
+          message="Its text is erased for everyone."
+          badge={<IconBadge icon="trash" tone="danger" size={52} />}
+          onClose={onClose}
+        >
           <ApiErrorBanner reason={deleteRequest.errorReason} />
           <Button
             label="Delete comment"

@@ -33,5 +33,5 @@ export function CommentsTab({ job, composer, tabs }: CommentsTabProps): ReactEle
 
 const styles = StyleSheet.create({
   tab: { flex: 1 },
-  tabs: { padding: SPACING.gutter, paddingBottom: SPACING.small },
+  tabs: { padding: SPACING.gutter },
 });

@@ -19,9 +19,15 @@ import { EVENT_BADGES } from '../jobs/badges';
 interface NotificationRowProps {
   notification: Notification;
   isFirstOfDay: boolean;
+  /** False once a later event of the same job has made this one's call to action obsolete. */
+  isLatestEvent: boolean;
 }
 
-export function NotificationRow({ notification, isFirstOfDay }: NotificationRowProps): ReactElement {
+export function NotificationRow({
+  notification,
+  isFirstOfDay,
+  isLatestEvent,
+}: NotificationRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const { jobId, type, message, jobTitle, actorName, createdAt, isActionRequired } = notification;
@@ -33,7 +39,7 @@ export function NotificationRow({ notification, isFirstOfDay }: NotificationRowP
         <Caption isTabular>{formatTime(createdAt)}</Caption>
         {isUnread && <View accessible role="img" aria-label="Unread" style={styles.unreadDot} />}
       </Row>
-      {isUnread && isActionRequired && <Chip label="Your turn" tone="info" />}
+      {isUnread && isLatestEvent && isActionRequired && <Chip label="Your turn" tone="info" />}
     </View>
   );
 

@@ -1,10 +1,10 @@
-import { getJobTitle, type Job } from '@lotmark/domain';
+import { formatMoney, getJobTitle, type Job } from '@lotmark/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useStackNavigation } from '../../hooks/common/use-stack-navigation';
 import { formatInspectionSummary, formatYearRange } from '../../lib/format/format-job';
-import { joinDetails } from '../../lib/format/format-text';
+import { joinDetails, keepOnOneLine } from '../../lib/format/format-text';
 import { listPrices } from '../../lib/jobs/job-details';
 import { CardSection, ListCard } from '../common/ui/card';
 import { LinkRow, ListRow } from '../common/ui/list-row';
@@ -18,23 +18,28 @@ export function JobSummaryCard({ job }: { job: Job }): ReactElement {
   const summary = job.inspectionSummary;
   const picture = <JobPicture photoKey={summary?.coverPhotoKey} style={styles.picture} />;
 
+  if (!summary) {
+    const request = joinDetails(
+      job.customerName,
+      formatYearRange(job),
+      keepOnOneLine(`up to ${formatMoney(job.budgetCents, job.currency)}`),
+    );
+    return (
+      <ListCard>
+        <ListRow title={getJobTitle(job)} subtitle={request} leading={picture} />
+      </ListCard>
+    );
+  }
+
   return (
     <ListCard>
-      {summary ? (
-        <LinkRow
-          title={getJobTitle(job)}
-          subtitle={formatInspectionSummary(summary)}
-          leading={picture}
-          trailing={<GradeBadge grade={summary.grade} />}
-          onPress={() => navigation.navigate('Report', { jobId: job.id })}
-        />
-      ) : (
-        <ListRow
-          title={getJobTitle(job)}
-          subtitle={joinDetails(formatYearRange(job), job.customerName)}
-          leading={picture}
-        />
-      )}
+      <LinkRow
+        title={getJobTitle(job)}
+        subtitle={formatInspectionSummary(summary)}
+        leading={picture}
+        trailing={<GradeBadge grade={summary.grade} />}
+        onPress={() => navigation.navigate('Report', { jobId: job.id })}
+      />
       <CardSection>
         <StatRow stats={listPrices(job)} />
       </CardSection>

@@ -44,11 +44,11 @@ export function getSectionProgress(draft: Draft, section: EditorSection): number
   }
 }
 
-/** A car can have no defects, so the section also counts as complete once the agent has moved past it. */
-function getDefectsProgress({ defectForm, inspection, section }: Draft): number {
+/** A car can have no defects, so the section also counts as complete once a later section has content. */
+function getDefectsProgress({ defectForm, inspection }: Draft): number {
   if (defectForm) return 0.5;
-  const hasMovedPast = section === 'photos' || inspection.photos.length > 0 || inspection.grade !== null;
-  return inspection.defects.length > 0 || hasMovedPast ? 1 : 0;
+  const hasLaterContent = inspection.photos.length > 0 || inspection.grade !== null;
+  return inspection.defects.length > 0 || hasLaterContent ? 1 : 0;
 }
 
 export function formatDraftProgress(draft: Draft): string {

@@ -34,15 +34,26 @@ export function VinScannerScreen({ route, navigation }: ScreenProps<'VinScanner'
     if (navigation.isFocused()) navigation.goBack();
   }
 
+  const typeButton = (
+    <Button
+      label="Type it instead"
+      icon="keypad"
+      variant="secondary"
+      onPress={navigation.goBack}
+      style={styles.button}
+    />
+  );
+
   return (
     <CameraViewfinder
+      fallbackControls={typeButton}
       title="Scan the VIN"
       subtitle="Driver's door frame or windscreen"
       hint={hint}
       previewProps={{ accessibilityLabel: 'VIN barcode', onBarcodeScanned: handleBarcodeScanned }}
       overlay={<View style={[styles.frame, hasSeenOtherBarcode && styles.warningFrame]} />}
     >
-      <Button label="Type it instead" icon="keypad" onPress={navigation.goBack} style={styles.button} />
+      {typeButton}
     </CameraViewfinder>
   );
 }

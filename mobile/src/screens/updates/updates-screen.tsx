@@ -38,7 +38,16 @@ export function UpdatesScreen(): ReactElement {
             const newerNotification = notifications[index - 1];
             const isFirstOfDay =
               !newerNotification || !isSameDay(newerNotification.createdAt, item.createdAt);
-            return <NotificationRow notification={item} isFirstOfDay={isFirstOfDay} />;
+            const latestOfJob = notifications.find(
+              ({ jobId, type }) => jobId === item.jobId && type !== 'commented',
+            );
+            return (
+              <NotificationRow
+                notification={item}
+                isFirstOfDay={isFirstOfDay}
+                isLatestEvent={item === latestOfJob}
+              />
+            );
           }}
         />
       ) : (

@@ -15,6 +15,7 @@ import { useZodForm } from '../../hooks/common/use-zod-form';
 import { useAssignJob } from '../../hooks/jobs/use-job-actions';
 import { useUsers } from '../../hooks/users/use-directory';
 import { joinDetails } from '../../lib/format/format-text';
+import { listAssignableAgents } from '../../lib/jobs/assignable-agents';
 import type { ScreenProps } from '../../lib/navigation/routes';
 
 const FIELD_LABELS = {
@@ -43,7 +44,7 @@ export function AssignScreen({ route }: ScreenProps<'Assign'>): ReactElement {
 
 function AssignForm({ job, activeUsers }: { job: Job; activeUsers: User[] }): ReactElement {
   const navigation = useStackNavigation();
-  const agents = activeUsers.filter(({ role }) => role === 'saleAgent');
+  const agents = listAssignableAgents(activeUsers, job);
   const managers = activeUsers.filter(
     ({ role, branchId }) => role === 'localManager' && branchId === job.branchId,
   );

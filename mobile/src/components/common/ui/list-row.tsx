@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingVertical: 11,
   },
-  text: { flex: 1, minWidth: '35%', gap: 1 },
+  text: { flex: 1, minWidth: '30%', gap: 1 },
 });

@@ -28,7 +28,7 @@ export const DEFECT_FIELD_LABELS = {
 const SEVERITY_DETAILS: Record<Severity, string> = {
   minor: 'Cosmetic',
   moderate: 'Needs repair',
-  major: 'Unsafe or costly',
+  major: 'Unsafe, costly',
 };
 
 const LOCATION_OPTIONS = DEFECT_LOCATIONS.map((value) => ({ value, label: DEFECT_LOCATION_LABELS[value] }));

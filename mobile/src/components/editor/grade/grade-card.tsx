@@ -3,6 +3,7 @@ import {
   estimateRepairs,
   GRADE_LABELS,
   GRADES,
+  listItemsWithMark,
   suggestGrade,
   validateGrade,
   type Grade,
@@ -39,6 +40,10 @@ export function GradeCard({ wasSubmitRefused }: { wasSubmitRefused: boolean }): 
   const { grade, checklist, defects } = useDraft((draft) => draft.inspection);
   const currency = useDraft((draft) => draft.job.currency);
   const repairs = estimateRepairs(defects);
+  const canSuggest = listItemsWithMark(checklist, undefined).length === 0;
+  const suggestionHint = canSuggest
+    ? 'Suggested from your checklist and defects.'
+    : 'Finish the checklist to get a suggestion.';
   const [error] = grade !== null || wasSubmitRefused ? validateGrade({ grade, defects }) : [];
 
   function selectGrade(option: Grade): void {
@@ -48,7 +53,10 @@ export function GradeCard({ wasSubmitRefused }: { wasSubmitRefused: boolean }): 
 
   return (
     <Card>
-      <SectionTitle title="Overall grade" detail={`Suggested: ${suggestGrade(checklist, defects)}`} />
+      <SectionTitle
+        title="Overall grade"
+        detail={canSuggest ? `Suggested: ${suggestGrade(checklist, defects)}` : undefined}
+      />
       <Row role="radiogroup" gap="tiny" align="stretch">
         {GRADES.map((option) => {
           const isSelected = option === grade;
@@ -74,7 +82,7 @@ export function GradeCard({ wasSubmitRefused }: { wasSubmitRefused: boolean }): 
       </Row>
       <FieldMessage
         error={error && describeDraftError(error).message}
-        hint={grade ? GRADE_DESCRIPTIONS[grade] : 'Suggested from your checklist and defects.'}
+        hint={grade ? GRADE_DESCRIPTIONS[grade] : suggestionHint}
       />
       <Row isWrapping>
         <MarkCountChips checklist={checklist} marks={CHECKLIST_MARKS} />

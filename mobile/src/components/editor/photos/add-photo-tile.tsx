@@ -1,5 +1,6 @@
 import type { PhotoSlot } from '@lotmark/domain';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useDraft } from '../../../context/draft-scope';
 import { useStackNavigation } from '../../../hooks/common/use-stack-navigation';
@@ -16,12 +17,38 @@ interface AddPhotoTileProps {
   caption: string;
   label: string;
   isInvalid?: boolean;
+  /** Shows which photo is missing without being a button. */
+  isDisabled?: boolean;
 }
 
-export function AddPhotoTile({ slot, caption, label, isInvalid }: AddPhotoTileProps): ReactElement {
+export function AddPhotoTile({
+  slot,
+  caption,
+  label,
+  isInvalid,
+  isDisabled,
+}: AddPhotoTileProps): ReactElement {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const draftId = useDraft((draft) => draft.id);
+
+  const content = (
+    <>
+      {slot !== 'defect' && slot !== 'other' && (
+        <Flex>
+          <SlotOutline slot={slot} opacity={0.55} />
+        </Flex>
+      )}
+      <Row style={styles.caption}>
+        {!isDisabled && <Icon name="camera" size={18} color="primaryText" />}
+        <AppText variant="label" color={isDisabled ? 'secondaryText' : 'primaryText'} isFitted>
+          {caption}
+        </AppText>
+      </Row>
+    </>
+  );
+
+  if (isDisabled) return <View style={[PHOTO_TILE_STYLE, styles.tile, styles.disabled]}>{content}</View>;
 
   return (
     <Touchable
@@ -29,17 +56,7 @@ export function AddPhotoTile({ slot, caption, label, isInvalid }: AddPhotoTilePr
       onPress={() => navigation.navigate('Camera', { draftId, slot })}
       style={[PHOTO_TILE_STYLE, styles.tile, isInvalid && styles.invalid]}
     >
-      {slot !== 'defect' && slot !== 'other' && (
-        <Flex>
-          <SlotOutline slot={slot} opacity={0.55} />
-        </Flex>
-      )}
-      <Row style={styles.caption}>
-        <Icon name="camera" size={18} color="primaryText" />
-        <AppText variant="label" color="primaryText" isFitted>
-          {caption}
-        </AppText>
-      </Row>
+      {content}
     </Touchable>
   );
 }
@@ -56,5 +73,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   invalid: { borderWidth: 2, borderStyle: 'solid', borderColor: colors.danger },
+  disabled: { borderColor: colors.inputBorder, backgroundColor: colors.background },
   caption: { justifyContent: 'center', gap: 6 },
 }));

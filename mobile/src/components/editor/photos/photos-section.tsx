@@ -36,12 +36,13 @@ export function PhotosSection({ submission }: { submission: DraftSubmission }): 
           caption={joinDetails(label, extraPhotos.length > 0 && `+${extraPhotos.length}`)}
         />
       );
-    return isCameraDenied ? null : (
+    return (
       <AddPhotoTile
         key={slot}
         slot={slot}
         caption={label}
         label={`Take photo: ${label}`}
+        isDisabled={isCameraDenied}
         isInvalid={submission.refusalCount > 0}
       />
     );
@@ -50,18 +51,20 @@ export function PhotosSection({ submission }: { submission: DraftSubmission }): 
   return (
     <>
       <SectionTitle title="Required photos" detail={`${filledCount} of ${REQUIRED_PHOTO_SLOTS.length}`} />
-      {isCameraDenied && (
-        <CameraDeniedBanner message="An inspection needs photos of the front, both sides, rear, interior and odometer." />
-      )}
+      {isCameraDenied && <CameraDeniedBanner message="An inspection needs the six photos below." />}
       <PhotoGrid columnCount={2}>{REQUIRED_PHOTO_SLOTS.map(renderSlot)}</PhotoGrid>
-      <SectionTitle title="Other photos" />
-      <Caption>Service book, keys, anything the buyer should see.</Caption>
-      <PhotoGrid columnCount={3}>
-        {otherPhotos.map((photo, index) => (
-          <DraftPhotoTile key={photo.key} photoKey={photo.key} label={`Other photo ${index + 1}`} />
-        ))}
-        {!isCameraDenied && <AddPhotoTile slot="other" caption="Add" label="Take another photo" />}
-      </PhotoGrid>
+      {(!isCameraDenied || otherPhotos.length > 0) && (
+        <>
+          <SectionTitle title="Other photos" />
+          <Caption>Service book, keys, anything the buyer should see.</Caption>
+          <PhotoGrid columnCount={3}>
+            {otherPhotos.map((photo, index) => (
+              <DraftPhotoTile key={photo.key} photoKey={photo.key} label={`Other photo ${index + 1}`} />
+            ))}
+            {!isCameraDenied && <AddPhotoTile slot="other" caption="Add" label="Take another photo" />}
+          </PhotoGrid>
+        </>
+      )}
     </>
   );
 }
