@@ -49,11 +49,13 @@ function JobStages({ job }: { job: Job }): ReactElement {
       style={styles.stages}
     >
       {JOB_STAGES.map((stage, index) => (
-        <Flex key={stage} style={styles.stages}>
-          <ProgressBar
-            fraction={index <= currentIndex ? 1 : 0}
-            tone={index === currentIndex ? currentTone : 'success'}
-          />
+        <Flex key={stage}>
+          <View style={styles.stageBar}>
+            <ProgressBar
+              fraction={index <= currentIndex ? 1 : 0}
+              tone={index === currentIndex ? currentTone : 'success'}
+            />
+          </View>
           <AppText
             variant="chip"
             color={index === currentIndex ? currentTone : 'secondaryText'}
@@ -72,5 +74,6 @@ const styles = StyleSheet.create({
   picture: { aspectRatio: 2, borderRadius: 0 },
   outline: { aspectRatio: 2.6, paddingTop: SPACING.gutter },
   status: { position: 'absolute', top: 10, left: 10, borderRadius: RADIUS.chip, boxShadow: SHADOWS.chip },
-  stages: { gap: 6 },
+  stages: { gap: 0, marginHorizontal: -3 },
+  stageBar: { paddingHorizontal: 3, paddingBottom: 6 },
 });

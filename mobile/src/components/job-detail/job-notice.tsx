@@ -1,4 +1,10 @@
-import { formatMoney, getOverrunCents, isJobReturned, type Job } from '@lotmark/domain';
+import {
+  formatMoney,
+  getOverrunCents,
+  getPurchaseResultLabel,
+  isJobReturned,
+  type Job,
+} from '@lotmark/domain';
 import type { ReactElement } from 'react';
 
 import { Banner } from '../common/feedback/banner';
@@ -26,7 +32,7 @@ export function JobNotice({ job }: { job: Job }): ReactElement | null {
     return (
       <Banner
         {...EVENT_BADGES.overrun}
-        title={`Bought ${formatMoney(overrunCents, job.currency)} above the maximum`}
+        title={`${getPurchaseResultLabel(job)} at ${formatMoney(overrunCents, job.currency)} above the maximum`}
       />
     );
   return null;

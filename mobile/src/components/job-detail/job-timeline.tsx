@@ -4,7 +4,6 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { useJobEvents } from '../../hooks/jobs/use-job-events';
 import { formatEventTime } from '../../lib/format/format-date';
-import { joinDetails, keepOnOneLine } from '../../lib/format/format-text';
 import { createThemedStyles, SPACING } from '../../theme';
 import { Flex, Row } from '../common/layout/row';
 import { SectionTitle } from '../common/layout/section-title';
@@ -29,12 +28,10 @@ export function JobTimeline({ job }: { job: Job }): ReactElement {
           </View>
           <Flex>
             <AppText variant="bodyStrong">{describeJobEvent(event, job)}</AppText>
-            <Caption>
-              {joinDetails(
-                `${event.actorName}, ${ROLE_LABELS[event.actorRole]}`,
-                keepOnOneLine(formatEventTime(event.at)),
-              )}
-            </Caption>
+            <Row isWrapping style={styles.byline}>
+              <Caption>{`${event.actorName}, ${ROLE_LABELS[event.actorRole]}`}</Caption>
+              <Caption color="placeholderText">{formatEventTime(event.at)}</Caption>
+            </Row>
             {event.note ? <AppText style={styles.note}>{event.note}</AppText> : null}
           </Flex>
         </Row>
@@ -56,5 +53,6 @@ export function JobTimeline({ job }: { job: Job }): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   rail: { alignItems: 'center' },
   connector: { flex: 1, width: 2, marginBottom: -SPACING.gap, backgroundColor: colors.border },
+  byline: { rowGap: 0 },
   note: { marginTop: SPACING.tiny },
 }));

@@ -16,20 +16,17 @@ interface JobPictureProps {
 /** The cover photo, or the outline of a car until there is one. */
 export function JobPicture({ photoKey, isLarge, style }: JobPictureProps): ReactElement {
   const styles = useStyles();
+  const outline = <SlotOutline slot="left" opacity={0.55} />;
 
   if (photoKey) {
     return (
-      <Thumbnail photoKey={photoKey} style={style}>
+      <Thumbnail photoKey={photoKey} fallback={outline} style={style}>
         {isLarge && <PhotoImage photoKey={photoKey} size="full" renderFailure={() => null} />}
       </Thumbnail>
     );
   }
 
-  return (
-    <View style={[styles.placeholder, style]}>
-      <SlotOutline slot="left" opacity={0.55} />
-    </View>
-  );
+  return <View style={[styles.placeholder, style]}>{outline}</View>;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -11,11 +11,13 @@ interface ThumbnailProps {
   photoKey: string;
   /** Shown in the bottom left corner. */
   caption?: string;
+  /** Shown if the photo cannot be loaded. */
+  fallback?: ReactNode;
   style: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-export function Thumbnail({ photoKey, caption, style, children }: ThumbnailProps): ReactElement {
+export function Thumbnail({ photoKey, caption, fallback, style, children }: ThumbnailProps): ReactElement {
   const styles = useStyles();
 
   return (
@@ -23,7 +25,7 @@ export function Thumbnail({ photoKey, caption, style, children }: ThumbnailProps
       <PhotoImage
         photoKey={photoKey}
         size="thumbnail"
-        renderFailure={() => <Icon name="image-outline" size={24} color="placeholderText" />}
+        renderFailure={() => fallback ?? <Icon name="image-outline" size={24} color="placeholderText" />}
       />
       {caption ? (
         <View style={styles.caption}>

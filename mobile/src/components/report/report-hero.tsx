@@ -8,6 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useScreenSize } from '../../hooks/common/use-screen-size';
 import { formatKm } from '../../lib/format/format-job';
 import { formatRepairTotal } from '../../lib/format/format-repairs';
 import { listGalleryPhotos } from '../../lib/report/gallery-photos';
@@ -25,6 +26,8 @@ interface ReportHeroProps {
 }
 
 export function ReportHero({ inspection, currency, onPhotoPress }: ReportHeroProps): ReactElement {
+  const { isNarrow } = useScreenSize();
+  const { grade } = inspection;
   const [coverPhoto, ...sidePhotos] = listGalleryPhotos(inspection);
 
   return (
@@ -52,10 +55,10 @@ export function ReportHero({ inspection, currency, onPhotoPress }: ReportHeroPro
         </View>
       </View>
       <Row gap="gap" style={styles.summary}>
-        <GradeBadge grade={inspection.grade} />
+        {!isNarrow && <GradeBadge grade={grade} />}
         <StatRow
           stats={[
-            { label: 'Grade', value: GRADE_LABELS[inspection.grade] },
+            { label: 'Grade', value: isNarrow ? grade : GRADE_LABELS[grade] },
             { label: 'Odometer', value: formatKm(inspection.odometerKm) },
             { label: 'Repairs', value: formatRepairTotal(estimateRepairs(inspection.defects), currency) },
           ]}

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SignInHero } from '../../components/auth/sign-in-hero';
@@ -12,8 +12,6 @@ import { useAuthController } from '../../context/auth-context';
 import type { ApiErrorReason } from '../../services/firebase/api-error';
 import { createThemedStyles, FIXED_COLORS, RADIUS, SPACING } from '../../theme';
 
-const MIN_FULL_LAYOUT_HEIGHT = 760;
-
 interface SignInScreenProps {
   isSigningIn?: boolean;
   errorReason?: ApiErrorReason | null;
@@ -22,7 +20,6 @@ interface SignInScreenProps {
 export function SignInScreen({ isSigningIn = false, errorReason = null }: SignInScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   const { signIn } = useAuthController();
 
   return (
@@ -33,7 +30,7 @@ export function SignInScreen({ isSigningIn = false, errorReason = null }: SignIn
     >
       <StatusBar style="light" />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <SignInHero isCompact={height < MIN_FULL_LAYOUT_HEIGHT} />
+        <SignInHero />
         <View style={[styles.panel, { paddingBottom: insets.bottom + SPACING.large }]}>
           <AppText role="heading" variant="screenTitle">
             Sign in

@@ -18,7 +18,12 @@ export interface BannerProps {
 
 export function Banner({ tone, icon, title, message, onPress, trailing }: BannerProps): ReactElement {
   const colors = useColors();
-  const style = [styles.banner, { backgroundColor: colors[`${tone}Fill`] }];
+  const style = [
+    styles.banner,
+    { backgroundColor: colors[`${tone}Fill`] },
+    // The neutral fill is too close to the screen's background to stand alone.
+    tone === 'neutral' && { borderWidth: 1, borderColor: colors.border },
+  ];
   const content = (
     <>
       <Icon name={icon} color={tone} />

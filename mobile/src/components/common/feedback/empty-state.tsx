@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useScreenSize } from '../../../hooks/common/use-screen-size';
 import { createThemedStyles, RADIUS, SPACING, type Tone } from '../../../theme';
 import { SlotOutline } from '../../artwork/slot-outline';
 import { AppText } from '../ui/app-text';
@@ -19,13 +20,14 @@ interface EmptyStateProps {
 
 export function EmptyState({ title, message, icon, tone = 'info', children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const { isShort } = useScreenSize();
 
   return (
     <View style={styles.container}>
       {icon ? (
-        <IconBadge icon={icon} tone={tone} size={120} />
+        <IconBadge icon={icon} tone={tone} size={isShort ? 80 : 120} />
       ) : (
-        <View style={styles.outlineCircle}>
+        <View style={[styles.outlineCircle, isShort && styles.smallOutlineCircle]}>
           <SlotOutline slot="front" />
         </View>
       )}
@@ -59,5 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.infoFill,
   },
+  smallOutlineCircle: { width: 120, height: 120 },
   text: { gap: SPACING.small, maxWidth: 330 },
 }));

@@ -38,6 +38,7 @@ export function OptionList({ options, value, onSelect }: OptionListProps): React
             <RadioRow
               key={option.value}
               title={option.label}
+              numberOfLines={1}
               subtitle={option.detail}
               leading={option.leading}
               isSelected={option.value === value}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Flex, Row } from './row';
+import { useScreenSize } from '../../../hooks/common/use-screen-size';
 import { createThemedStyles, SPACING, TOUCH_TARGET_SIZE, useColors } from '../../../theme';
 import { AppText } from '../ui/app-text';
 
@@ -26,6 +27,7 @@ export function TabScreen({
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { isNarrow } = useScreenSize();
 
   return (
     <View style={styles.screen}>
@@ -36,7 +38,7 @@ export function TabScreen({
       >
         <Row gap="gap" style={styles.titleRow}>
           <Flex>
-            <AppText role="heading" variant="pageTitle" numberOfLines={2}>
+            <AppText role="heading" variant={isNarrow ? 'screenTitle' : 'pageTitle'} numberOfLines={2}>
               {title}
             </AppText>
             {subtitle ? <AppText color="secondaryText">{subtitle}</AppText> : null}
