@@ -2,6 +2,7 @@ import type { AppServices } from '@lotmark/mobile/src/services/app-services';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { createEmulatorServices } from './emulator-services';
+import { setMissingSettings } from './missing-settings-store';
 import { accountChooserSignIn } from '../fakes/account-chooser/account-chooser-store';
 import { browserConnectivity } from '../fakes/browser/browser-connectivity';
 import { BrowserDatePickerDialog } from '../fakes/browser/browser-date-picker-dialog';
@@ -26,6 +27,7 @@ declare global {
       pictureUris: Record<string, string>;
       pushService: FakePushService;
       reportExporter: BrowserReportExporter;
+      setMissingSettings: typeof setMissingSettings;
     };
   }
 }
@@ -38,7 +40,7 @@ export async function createBrowserServices(): Promise<AppServices> {
   const camera = createSampleCamera((pictureName) => pictureUris[pictureName] ?? '');
   const pushService = createFakePushService();
   const reportExporter = createBrowserReportExporter();
-  window.lotmarkFakes = { camera, pictureUris, pushService, reportExporter };
+  window.lotmarkFakes = { camera, pictureUris, pushService, reportExporter, setMissingSettings };
 
   return {
     ...createEmulatorServices({

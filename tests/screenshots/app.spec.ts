@@ -26,3 +26,15 @@ test('crash', async ({ page, app, captureScreen }) => {
   await app.expectText('Lotmark ran into a problem');
   await captureScreen('app-crash', { includeSmall: true });
 });
+
+test('missing configuration', async ({ page, app, captureScreen }) => {
+  await page.evaluate(() => {
+    window.lotmarkFakes.setMissingSettings([
+      'EXPO_PUBLIC_FIREBASE_API_KEY',
+      'EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID',
+    ]);
+  });
+
+  await app.expectText("Lotmark isn't set up");
+  await captureScreen('app-missing-configuration', { includeSmall: true });
+});
