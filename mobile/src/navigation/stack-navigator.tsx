@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
 
@@ -35,7 +40,7 @@ export function StackNavigator(): ReactElement {
   useEffect(() => {
     if (!isReady) return undefined;
     return pushService.onReceive(({ jobId }) =>
-      navigationRef.navigate('JobDetail', { jobId }, { pop: true }),
+      navigationRef.dispatch(StackActions.push('JobDetail', { jobId })),
     );
   }, [isReady, navigationRef, pushService]);
 
@@ -47,12 +52,12 @@ export function StackNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="JobDetail" component={JobDetailScreen} getId={({ params }) => params.jobId} />
+        <Stack.Screen name="JobDetail" component={JobDetailScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="Uploads" component={UploadsScreen} />
         {/* Cards rather than native modals, which on iOS would cover the toasts. */}
-        <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+        <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
           <Stack.Screen name="NewRequest" component={NewRequestScreen} />
           <Stack.Screen name="Schedule" component={ScheduleScreen} />
           <Stack.Screen name="Assign" component={AssignScreen} />
@@ -63,12 +68,9 @@ export function StackNavigator(): ReactElement {
           <Stack.Screen name="AddUser" component={AddUserScreen} />
           <Stack.Screen name="EditUser" component={EditUserScreen} />
         </Stack.Group>
-        <Stack.Group screenOptions={{ animation: 'fade' }}>
+        <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
           <Stack.Screen name="Camera" component={CameraScreen} />
           <Stack.Screen name="VinScanner" component={VinScannerScreen} />
-        </Stack.Group>
-        {/* A swipe in the viewer changes the photo. */}
-        <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
           <Stack.Screen name="DraftPhotos" component={DraftPhotosScreen} />
           <Stack.Screen name="ReportPhotos" component={ReportPhotosScreen} />
         </Stack.Group>

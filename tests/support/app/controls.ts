@@ -1,10 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 let tapCount = 0;
 
 /** Waits until the control is on screen and enabled. */
 export function findControl(name, role = 'button') {
-  return screen.findByRole(role, { name, disabled: false });
+  // The app gives a tab the button role on iOS, which has no tab trait.
+  const platformRole = role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
+  return screen.findByRole(platformRole, { name, disabled: false });
 }
 
 export async function pressControl(name, role = 'button') {

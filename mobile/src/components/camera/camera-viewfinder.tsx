@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/services-context';
@@ -14,7 +15,8 @@ interface CameraViewfinderProps {
   title: string;
   subtitle: string;
   hint: string;
-  previewProps: Omit<CameraPreviewProps, 'isTorchOn' | 'onError'>;
+  previewProps: Omit<CameraPreviewProps, 'isTorchOn' | 'onReady' | 'onError'>;
+  onReadyChange?: (isReady: boolean) => void;
   overlay: ReactNode;
   /** The controls beneath the preview. */
   children: ReactNode;
@@ -28,14 +30,22 @@ export function CameraViewfinder({
   subtitle,
   hint,
   previewProps,
+  onReadyChange,
   overlay,
   children,
   fallbackControls,
 }: CameraViewfinderProps): ReactElement {
-  const { camera, crashReporter, systemSettings } = useServices();
+  const { camera, crashReporter } = useServices();
   const permission = useCameraPermission();
+  const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
+  // A notification can open a job above the camera, which must then release the sensor and the torch.
+  const isPreviewMounted = permission.status === 'granted' && !hasFailed && isFocused;
+
+  useEffect(() => {
+    if (!isPreviewMounted) onReadyChange?.(false);
+  }, [isPreviewMounted, onReadyChange]);
 
   function handleError(error: Error): void {
     crashReporter.reportError(error, 'cameraPreview');
@@ -60,7 +70,7 @@ export function CameraViewfinder({
             title="Camera access is off"
             message="Allow the camera in Settings to scan the VIN and take photos."
           >
-            <Button label="Open Settings" icon="settings-outline" onPress={systemSettings.openAppSettings} />
+            <Button label="Open Settings" icon="settings-outline" onPress={permission.openSettings} />
           </DarkMessage>
         )}
         {permission.status === 'granted' && (
@@ -91,7 +101,14 @@ export function CameraViewfinder({
       }
     >
       <View style={styles.preview}>
-        <camera.Preview {...previewProps} isTorchOn={isTorchOn} onError={handleError} />
+        {isPreviewMounted && (
+          <camera.Preview
+            {...previewProps}
+            isTorchOn={isTorchOn}
+            onReady={() => onReadyChange?.(true)}
+            onError={handleError}
+          />
+        )}
         <View style={styles.overlay}>{overlay}</View>
         <View style={styles.hint}>
           <AppText variant="captionStrong" color="onSolid" isCentered>

@@ -1,6 +1,5 @@
 import { COMMENT_EDIT_WINDOW_MINUTES, commentTextSchema, type Comment } from '@lotmark/domain';
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { useCommentActions } from '../../hooks/comments/use-comment-actions';
@@ -48,7 +47,7 @@ export function CommentMenuSheet({
       );
     case 'edit':
       return (
-        <Sheet title="Edit comment" onClose={isDirty ? Keyboard.dismiss : onClose}>
+        <Sheet title="Edit comment" hasInput={isDirty} onClose={onClose}>
           <SheetForm form={form} request={editRequest} submitLabel="Save comment">
             <TextField name="text" label="Your comment" multiline autoFocus />
           </SheetForm>

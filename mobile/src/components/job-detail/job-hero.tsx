@@ -12,7 +12,7 @@ import { CardSection, ListCard } from '../common/ui/card';
 import { ProgressBar } from '../common/ui/progress-bar';
 import { StatRow } from '../common/ui/stat-row';
 import { STATUS_BADGES } from '../jobs/badges';
-import { JobPicture } from '../jobs/job-picture';
+import { CoverPhoto } from '../jobs/cover-photo';
 import { StatusChip } from '../jobs/status-chip';
 
 export function JobHero({ job }: { job: Job }): ReactElement {
@@ -21,7 +21,7 @@ export function JobHero({ job }: { job: Job }): ReactElement {
   return (
     <ListCard>
       <View>
-        <JobPicture
+        <CoverPhoto
           photoKey={coverPhotoKey}
           isLarge
           style={[styles.picture, !coverPhotoKey && styles.outline]}

@@ -1,8 +1,8 @@
 import { formatCount, getJobTitle, isJobReturned, type Job } from '@lotmark/domain';
 import type { ReactElement } from 'react';
 
+import { CoverPhoto } from './cover-photo';
 import { JobCardStrip } from './job-card-strip';
-import { JobPicture } from './job-picture';
 import { StatusChip } from './status-chip';
 import { useUnreadCommentCount } from '../../hooks/comments/use-unread-comments';
 import { useStackNavigation } from '../../hooks/common/use-stack-navigation';
@@ -28,7 +28,7 @@ export function JobCard({ job }: { job: Job }): ReactElement {
     <ListCard>
       <Touchable onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}>
         <Row gap="gap" style={styles.body}>
-          <JobPicture photoKey={coverPhotoKey} style={styles.picture} />
+          <CoverPhoto photoKey={coverPhotoKey} style={styles.picture} />
           <Flex gap="tiny">
             <Row>
               <AppText variant="cardTitle" numberOfLines={1} style={styles.title}>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,10 +21,11 @@ interface DarkScreenProps {
 export function DarkScreen({ title, subtitle, headerTrailing, children }: DarkScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <Row style={styles.header}>
         <IconButton icon="close" label="Close" color="onSolid" onPress={navigation.goBack} />
         <Flex>
@@ -75,6 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.gutter,
     paddingHorizontal: 32,
+    pointerEvents: 'box-none',
     backgroundColor: FIXED_COLORS.viewerBackground,
   },
 });

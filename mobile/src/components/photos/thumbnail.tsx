@@ -25,7 +25,7 @@ export function Thumbnail({ photoKey, caption, fallback, style, children }: Thum
       <PhotoImage
         photoKey={photoKey}
         size="thumbnail"
-        renderFailure={() => fallback ?? <Icon name="image-outline" size={24} color="placeholderText" />}
+        fallback={fallback ?? <Icon name="image-outline" size={24} color="placeholderText" />}
       />
       {caption ? (
         <View style={styles.caption}>

@@ -12,7 +12,7 @@ import { Caption } from '../common/ui/app-text';
 import { CardSection, ListCard } from '../common/ui/card';
 import { LinkRow } from '../common/ui/list-row';
 import { ProgressBar } from '../common/ui/progress-bar';
-import { JobPicture } from '../jobs/job-picture';
+import { CoverPhoto } from '../jobs/cover-photo';
 
 export function UploadCard(): ReactElement {
   const navigation = useStackNavigation();
@@ -26,7 +26,7 @@ export function UploadCard(): ReactElement {
         title={getJobTitle(draft.job)}
         subtitle={formatJobSubtitle(draft.job)}
         leading={
-          <JobPicture photoKey={findCoverPhoto(draft.inspection.photos)?.key} style={styles.picture} />
+          <CoverPhoto photoKey={findCoverPhoto(draft.inspection.photos)?.key} style={styles.picture} />
         }
         onPress={() => navigation.navigate('Editor', { draftId: draft.id })}
       />

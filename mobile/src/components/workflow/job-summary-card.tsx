@@ -10,13 +10,13 @@ import { CardSection, ListCard } from '../common/ui/card';
 import { LinkRow, ListRow } from '../common/ui/list-row';
 import { StatRow } from '../common/ui/stat-row';
 import { GradeBadge } from '../inspection/grade-badge';
-import { JobPicture } from '../jobs/job-picture';
+import { CoverPhoto } from '../jobs/cover-photo';
 
 /** Heads a form with the facts that its decision rests on. */
 export function JobSummaryCard({ job }: { job: Job }): ReactElement {
   const navigation = useStackNavigation();
   const summary = job.inspectionSummary;
-  const picture = <JobPicture photoKey={summary?.coverPhotoKey} style={styles.picture} />;
+  const picture = <CoverPhoto photoKey={summary?.coverPhotoKey} style={styles.picture} />;
 
   if (!summary) {
     const request = joinDetails(

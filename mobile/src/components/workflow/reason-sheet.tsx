@@ -1,6 +1,5 @@
 import { reasonFieldsSchema } from '@lotmark/domain';
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useZodForm } from '../../hooks/common/use-zod-form';
 import type { ReasonAction } from '../../hooks/jobs/use-job-actions';
@@ -31,11 +30,9 @@ export function ReasonSheet({
   onClose,
 }: ReasonSheetProps): ReactElement {
   const form = useZodForm(reasonFieldsSchema, { reason: '' });
-  // Once there is text, only the cancel button closes the sheet, so that a stray tap loses nothing.
-  const handleDismiss = form.formState.isDirty ? Keyboard.dismiss : onClose;
 
   return (
-    <Sheet title={title} message={message} onClose={handleDismiss}>
+    <Sheet title={title} message={message} hasInput={form.formState.isDirty} onClose={onClose}>
       <SheetForm form={form} request={action} submitLabel={confirmLabel} submitVariant={confirmVariant}>
         <TextField name="reason" label="Reason" placeholder={placeholder} multiline />
       </SheetForm>

@@ -2,11 +2,14 @@ import { useServices } from '../../context/services-context';
 import type { PermissionStatus } from '../../services/permission-status';
 import { usePermission } from '../common/use-permission';
 
-export function useCameraPermission(): {
+interface CameraPermission {
   status: PermissionStatus | undefined;
   request: () => Promise<void>;
-} {
-  const { camera } = useServices();
+  openSettings: () => Promise<void>;
+}
+
+export function useCameraPermission(): CameraPermission {
+  const { camera, systemSettings } = useServices();
   const { status, reload } = usePermission('camera', camera.getPermission);
 
   async function request(): Promise<void> {
@@ -14,5 +17,11 @@ export function useCameraPermission(): {
     reload();
   }
 
-  return { status, request };
+  async function openSettings(): Promise<void> {
+    // Android also reports a dismissed prompt as denied, and only another request clears that.
+    if ((await camera.requestPermission()) === 'granted') reload();
+    else await systemSettings.openAppSettings();
+  }
+
+  return { status, request, openSettings };
 }

@@ -26,7 +26,7 @@ export function useCommentComposer(jobId: string): CommentComposerState {
     send: (commentText: string, requestId) =>
       callFunction('postComment', { jobId, text: commentText, requestId }),
     // Keeps whatever was typed while the request was in flight.
-    onSuccess: ({ comment }) => setText((currentText) => currentText.replace(comment.text, '').trimStart()),
+    onSuccess: ({ comment }) => setText((currentText) => removePrefix(currentText.trimStart(), comment.text)),
   });
 
   function send(): void {
@@ -42,4 +42,8 @@ export function useCommentComposer(jobId: string): CommentComposerState {
     errorReason: request.errorReason,
     send,
   };
+}
+
+function removePrefix(text: string, prefix: string): string {
+  return text.startsWith(prefix) ? text.slice(prefix.length).trimStart() : text;
 }

@@ -17,11 +17,13 @@ export interface QueryResult<Data> {
 export function useLiveQuery<Data>(liveQuery: LiveQuery<Data>, isEnabled = true): QueryResult<Data> {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const [subscriptionCount, resubscribe] = useReducer((count: number) => count + 1, 0);
+  const [subscriptionKey, resubscribe] = useReducer((count: number) => count + 1, 0);
   const { data, isError, isFetching, refetch } = useQuery({
     queryKey: liveQuery.queryKey,
     queryFn: async () => cacheData(queryClient, liveQuery, await readOnce(liveQuery)),
     enabled: isEnabled,
+    // Its timeout reveals that stored data is not current on a connection that passes no traffic.
+    refetchOnMount: 'always',
   });
 
   useEffect(() => {
@@ -31,7 +33,7 @@ export function useLiveQuery<Data>(liveQuery: LiveQuery<Data>, isEnabled = true)
       // The refetch meets the same error and records it in the query's state.
       () => void refetch(),
     );
-  }, [liveQuery, isEnabled, queryClient, refetch, subscriptionCount]);
+  }, [liveQuery, isEnabled, queryClient, refetch, subscriptionKey]);
 
   async function reload(): Promise<boolean> {
     resubscribe();

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { TRANSIENT_QUERY_META } from '../../lib/session/query-cache';
 import type { PermissionStatus } from '../../services/permission-status';
 
 interface Permission {
@@ -18,6 +19,7 @@ export function usePermission(
     queryFn: () => getPermission(),
     networkMode: 'always',
     staleTime: 0,
+    meta: TRANSIENT_QUERY_META,
   });
   return { status: isFetchedAfterMount ? data : undefined, reload: () => void refetch() };
 }

@@ -1,7 +1,9 @@
 import type { Inspection, Job } from '@lotmark/domain';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 
 import { useServices } from '../../context/services-context';
-import { shareReportPdf } from '../../lib/report/pdf/share-report-pdf';
+import { buildReportHtml } from '../../lib/report/pdf/build-report-html';
 import { useRequest } from '../common/use-request';
 import { useShowApiError } from '../common/use-show-api-error';
 
@@ -10,9 +12,23 @@ export function useShareReport(job: Job): {
   isSharing: boolean;
 } {
   const services = useServices();
-  const { send, isPending } = useRequest({
-    send: (inspection: Inspection) => shareReportPdf(job, inspection, services),
-    onError: useShowApiError(),
-  });
+  const isOnScreenRef = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      isOnScreenRef.current = true;
+      return () => {
+        isOnScreenRef.current = false;
+      };
+    }, []),
+  );
+
+  async function exportReport(inspection: Inspection): Promise<void> {
+    const html = await buildReportHtml(job, inspection, services);
+    // The download can outlast the screen, and its user.
+    if (isOnScreenRef.current)
+      await services.reportExporter.sharePdf(html, `Inspection-${inspection.vin}.pdf`);
+  }
+
+  const { send, isPending } = useRequest({ send: exportReport, onError: useShowApiError() });
   return { shareReport: send, isSharing: isPending };
 }

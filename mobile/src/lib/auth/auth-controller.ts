@@ -1,7 +1,8 @@
 import type { User } from '@lotmark/domain';
 import { onlineManager } from '@tanstack/react-query';
-import { onAuthStateChanged, signOut } from 'firebase/auth';
+import { onAuthStateChanged, signOut as signOutOfFirebase } from 'firebase/auth';
 import pLimit from 'p-limit';
+import pRetry from 'p-retry';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { fetchAccount, readStoredAccount, signInWithGoogle, storeAccount, type Account } from './account';
@@ -9,7 +10,9 @@ import type { AuthState, SignedInState } from './auth-state';
 import type { AppServices } from '../../services/app-services';
 import { toApiError, type ApiErrorReason } from '../../services/firebase/api-error';
 import { applyTimeout } from '../../services/firebase/apply-timeout';
+import { isTransient } from '../api/is-transient';
 import { subscribeToResume } from '../device/connectivity';
+import { invalidateDeviceToken } from '../session/push-registration';
 import { startSession, type Session } from '../session/session';
 import { clearCaches } from '../storage/cache-storage';
 
@@ -59,11 +62,10 @@ export function createAuthController(services: AppServices): AuthController {
   async function closeSession(session: Session, errorReason: ApiErrorReason | null): Promise<void> {
     setState({ status: 'signedOut', errorReason });
     await session.stop();
-    await Promise.all([clearCaches(), session.push.unregister()]);
-    await signOut(auth);
+    await Promise.all([clearCaches(), session.push.unregister()]).finally(() => signOutOfFirebase(auth));
   }
 
-  async function signIn(): Promise<void> {
+  async function completeSignIn(): Promise<void> {
     try {
       const authorization = await services.googleSignIn.chooseAccount();
       if (!authorization) return setState({ status: 'signedOut', errorReason: null });
@@ -73,7 +75,7 @@ export function createAuthController(services: AppServices): AuthController {
       const email = auth.currentUser?.email ?? '';
       const isRefused = reason === 'notRegistered' || reason === 'deactivated';
       setState(isRefused ? { status: 'notRegistered', email } : { status: 'signedOut', errorReason: reason });
-      await signOut(auth);
+      await signOutOfFirebase(auth);
     }
   }
 
@@ -100,16 +102,20 @@ export function createAuthController(services: AppServices): AuthController {
   }
 
   async function refreshAccount(): Promise<void> {
-    const session = getSession(state.getState());
-    if (!session) return;
+    const authState = state.getState();
+    if (authState.status !== 'signedIn') return;
+    const { session } = authState;
 
     try {
-      const account = await fetchAccount(services);
+      const account = await pRetry(() => fetchAccount(services), {
+        signal: session.signal,
+        shouldRetry: ({ error }) => onlineManager.isOnline() && isTransient(toApiError(error)),
+      });
       enqueueWhileSignedIn(async (current) => {
         if (current.session === session) await applyAccount(account, current);
       });
     } catch (error) {
-      if (getSession(state.getState()) === session) handleError(error);
+      if (!session.signal.aborted) handleError(error);
     }
   }
 
@@ -124,15 +130,20 @@ export function createAuthController(services: AppServices): AuthController {
     await openSession(account);
   }
 
+  function handleResume(): void {
+    if (state.getState().status === 'signedOut') void invalidateDeviceToken(services);
+    else void refreshAccount();
+  }
+
   function start(): () => void {
     enqueue(async () => {
       const account = await readStoredAccount();
-      if (!account) return setState({ status: 'signedOut', errorReason: null });
-      await openSession(account);
-      void refreshAccount();
+      if (account) await openSession(account);
+      else setState({ status: 'signedOut', errorReason: null });
+      handleResume();
     });
     const unsubscribeAuth = onAuthStateChanged(auth, handleAuthUserChanged);
-    const unsubscribeResume = subscribeToResume(refreshAccount);
+    const unsubscribeResume = subscribeToResume(handleResume);
 
     return () => {
       unsubscribeAuth();
@@ -144,24 +155,20 @@ export function createAuthController(services: AppServices): AuthController {
     };
   }
 
-  function requestSignIn(): void {
+  function signIn(): void {
     if (state.getState().status === 'signingIn') return;
     if (!onlineManager.isOnline()) return setState({ status: 'signedOut', errorReason: 'offline' });
 
     setState({ status: 'signingIn' });
-    enqueue(signIn);
+    enqueue(completeSignIn);
   }
 
   return {
     state,
     start,
-    signIn: requestSignIn,
+    signIn,
     signOut: () => enqueueWhileSignedIn(({ session }) => closeSession(session, null)),
   };
-}
-
-function getSession(authState: AuthState): Session | null {
-  return authState.status === 'signedIn' ? authState.session : null;
 }
 
 function hasSameAccess(first: User, second: User): boolean {

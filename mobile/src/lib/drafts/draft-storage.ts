@@ -73,10 +73,10 @@ export async function deleteOrphanedFiles(
 ): Promise<void> {
   const keys = await listKeys(storage, DRAFT_KEY_PREFIX);
   const storedText = (await Promise.all(keys.map((key) => storage.getItem(key)))).join();
-  const storedWords = new Set(storedText.match(/[\w-]+/g));
+  const storedTokens = new Set(storedText.match(/[\w-]+/g));
 
   const fileNames = await photoFileStore.listFileNames();
-  const orphanedFileNames = fileNames.filter((fileName) => !storedWords.has(getPhotoId(fileName)));
+  const orphanedFileNames = fileNames.filter((fileName) => !storedTokens.has(getPhotoId(fileName)));
   await Promise.all(orphanedFileNames.map((fileName) => photoFileStore.remove(fileName)));
 }
 

@@ -38,7 +38,7 @@ export function selectNewerJob(received: Job, cached: Job | null | undefined): J
 /** Stores a job from a callable, without waiting for the listeners to reconnect. */
 export function cacheJob(queryClient: QueryClient, job: Job): void {
   queryClient.setQueryData<Job | null>(getJobKey(job.id), (cached) => selectNewerJob(job, cached));
-  updateJobLists(queryClient, (jobs) =>
+  updateListsWithJob(queryClient, job.id, (jobs) =>
     jobs.map((cached) => (cached.id === job.id ? selectNewerJob(job, cached) : cached)),
   );
 }
@@ -47,12 +47,12 @@ export function cacheJob(queryClient: QueryClient, job: Job): void {
 export function evictJob(queryClient: QueryClient, jobId: string): void {
   queryClient.removeQueries({ queryKey: getJobKey(jobId), type: 'inactive' });
   queryClient.removeQueries({ queryKey: getJobContentKey(jobId), type: 'inactive' });
-  updateJobLists(queryClient, (jobs) => jobs.filter((job) => job.id !== jobId));
+  updateListsWithJob(queryClient, jobId, (jobs) => jobs.filter((job) => job.id !== jobId));
 }
 
-function updateJobLists(queryClient: QueryClient, update: (jobs: Job[]) => Job[]): void {
-  queryClient.setQueriesData<Page<Job>>(
-    { queryKey: JOB_LIST_KEY },
-    (page) => page && { ...page, items: update(page.items) },
+/** Leaves the other lists untouched, because an update would renew their rank in the stored cache. */
+function updateListsWithJob(queryClient: QueryClient, jobId: string, update: (jobs: Job[]) => Job[]): void {
+  queryClient.setQueriesData<Page<Job>>({ queryKey: JOB_LIST_KEY }, (page) =>
+    page?.items.some((job) => job.id === jobId) ? { ...page, items: update(page.items) } : undefined,
   );
 }

@@ -45,7 +45,7 @@ export function createJobListQuery(
       const jobs = buildFirestoreQuery(firestore, getJobCriteria(actor, filter));
       return createPageListener(jobs, limit, jobSchema)(onData, onError);
     },
-    merge: (page, queryClient) => {
+    reconcile: (page, queryClient) => {
       const cachedJobs = getCachedJobs(queryClient);
       return { ...page, items: page.items.map((job) => selectNewerJob(job, cachedJobs.get(job.id))) };
     },
@@ -74,7 +74,7 @@ export function createJobQuery(firestore: Firestore, jobId: string): LiveQuery<J
     queryKey,
     subscribe: (onData, onError) =>
       subscribe(onData, (error) => (error.reason === 'forbidden' ? onData(null) : onError(error))),
-    merge: (job, queryClient) => {
+    reconcile: (job, queryClient) => {
       if (job) return selectNewerJob(job, queryClient.getQueryData<Job | null>(queryKey));
       evictJob(queryClient, jobId);
       return null;

@@ -6,10 +6,10 @@ import { applyTimeout } from '../../services/firebase/apply-timeout';
 /** A Firestore listener and the react-query entry that it feeds. */
 export interface LiveQuery<Data> {
   queryKey: QueryKey;
-  /** Returns unsubscribe. An error ends the subscription. */
+  /** Returns unsubscribe. An error from the server ends the subscription. */
   subscribe: (onData: (data: Data) => void, onError: (error: ApiError) => void) => () => void;
-  /** Combines received data with what the cache already holds. By default it replaces it. */
-  merge?: (received: Data, queryClient: QueryClient) => Data;
+  /** Brings the rest of the cache in line with received data, and returns the value to store. */
+  reconcile?: (received: Data, queryClient: QueryClient) => Data;
 }
 
 /** The first `limit` items of a list. A paged list is one listener whose limit grows. */
@@ -21,7 +21,7 @@ export interface Page<Item> {
 export const PAGE_SIZE = 20;
 
 export function cacheData<Data>(queryClient: QueryClient, liveQuery: LiveQuery<Data>, received: Data): Data {
-  const data = liveQuery.merge ? liveQuery.merge(received, queryClient) : received;
+  const data = liveQuery.reconcile ? liveQuery.reconcile(received, queryClient) : received;
   queryClient.setQueryData(liveQuery.queryKey, data);
   return data;
 }

@@ -29,7 +29,7 @@ export function startPushRegistration({
     isRegistered = true;
   }
 
-  async function registerWithoutPrompt(): Promise<void> {
+  async function registerIfGranted(): Promise<void> {
     if (!isRegistered && (await pushService.getPermission()) === 'granted') await register();
   }
 
@@ -39,7 +39,7 @@ export function startPushRegistration({
 
   async function unregister(): Promise<void> {
     const serverRequest = deviceToken && callFunction('unregisterPushToken', { token: deviceToken });
-    // Sign-out does not wait on a stalled connection: the device side alone stops the notifications.
+    // Sign-out does not wait on a stalled connection. `invalidateDeviceToken` repeats the device side.
     await pTimeout(Promise.allSettled([pushService.unregister(), serverRequest]), {
       milliseconds: UNREGISTER_TIMEOUT_MS,
       message: false,
@@ -47,7 +47,7 @@ export function startPushRegistration({
   }
 
   register().catch(handleError);
-  const unsubscribe = subscribeToResume(() => void registerWithoutPrompt().catch(handleError));
+  const unsubscribe = subscribeToResume(() => void registerIfGranted().catch(handleError));
 
   function stop(): void {
     isStopped = true;
@@ -55,4 +55,9 @@ export function startPushRegistration({
   }
 
   return { unregister, stop };
+}
+
+/** Android cannot delete its token offline, so this runs at each launch and resume while signed out. */
+export async function invalidateDeviceToken({ pushService }: AppServices): Promise<void> {
+  await Promise.allSettled([pushService.unregister()]);
 }

@@ -10,6 +10,9 @@ import { getCacheKey } from '../storage/cache-storage';
 
 const MAX_PERSISTED_BYTES = 1_000_000;
 
+/** Marks a query whose data is not valid after a restart. */
+export const TRANSIENT_QUERY_META = { isTransient: true };
+
 export function createQueryClient(onApiError: (error: ApiError) => void): QueryClient {
   const onError = (error: unknown): void => onApiError(toApiError(error));
 
@@ -44,7 +47,9 @@ export async function persistQueryCache(queryClient: QueryClient, userId: string
     persister,
     maxAge: Infinity,
     buster: APP_VERSION,
-    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isTransient,
+    },
   });
   await restoration;
 

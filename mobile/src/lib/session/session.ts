@@ -20,6 +20,8 @@ export interface Session {
   queryClient: QueryClient;
   drafts: DraftManager;
   push: PushRegistration;
+  /** Aborted by `stop`. */
+  signal: AbortSignal;
   stop: () => Promise<void>;
 }
 
@@ -36,10 +38,10 @@ export async function startSession(
   listener: SessionListener,
 ): Promise<Session> {
   const { firestore } = services.firebase;
-  let isStopped = false;
+  const controller = new AbortController();
 
   function onApiError(error: ApiError): void {
-    if (!isStopped) listener.onApiError(error);
+    if (!controller.signal.aborted) listener.onApiError(error);
   }
 
   const queryClient = createQueryClient(onApiError);
@@ -74,12 +76,12 @@ export async function startSession(
   );
 
   async function stop(): Promise<void> {
-    isStopped = true;
+    controller.abort();
     for (const stopFunction of stopFunctions) stopFunction();
     await drafts.stop();
   }
 
-  return { id: randomUUID(), queryClient, drafts, push, stop };
+  return { id: randomUUID(), queryClient, drafts, push, signal: controller.signal, stop };
 }
 
 /** React Native gives the SDK no connectivity events, so it would wait out a backoff of up to 60 s. */

@@ -62,7 +62,8 @@ function GuidedCamera({ initialSlot }: { initialSlot: PhotoSlot }): ReactElement
           : `${formatCount(captures.length, 'photo')} taken`
       }
       hint={SLOT_HINTS[slot]}
-      previewProps={{ ref: cameraRef, accessibilityLabel: title, onReady: () => setIsReady(true) }}
+      previewProps={{ ref: cameraRef, accessibilityLabel: title }}
+      onReadyChange={setIsReady}
       overlay={isRequiredSlot && <SlotOutline slot={slot} color={FIXED_COLORS.white} />}
     >
       {isRequiredSlot ? (

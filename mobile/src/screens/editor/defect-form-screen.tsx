@@ -21,11 +21,11 @@ export function DefectFormScreen({ route }: ScreenProps<'DefectForm'>): ReactEle
   const [openedForm] = useState(() => store.getDraft(draftId)?.defectForm);
 
   return (
-    <DraftScope draftId={draftId}>{openedForm && <OpenDefectForm openedForm={openedForm} />}</DraftScope>
+    <DraftScope draftId={draftId}>{openedForm && <DefectFormContent openedForm={openedForm} />}</DraftScope>
   );
 }
 
-function OpenDefectForm({ openedForm }: { openedForm: DefectForm }): ReactElement {
+function DefectFormContent({ openedForm }: { openedForm: DefectForm }): ReactElement {
   const editor = useDraftEditor();
   const form = useDefectForm(openedForm.values);
   const defects = useDraft((draft) => draft.inspection.defects);

@@ -48,6 +48,7 @@ function JobDetail({ job, result, initialTab }: JobDetailProps): ReactElement {
   const composer = useCommentComposer(job.id);
   const [tab, setTab] = useState(initialTab);
   const [isCancelling, setIsCancelling] = useState(false);
+  // Where a role has two actions, such as approve and reject, both open the same screen.
   const mainAction = actions.find((action) => action !== 'cancel');
   const header = { title: getJobTitle(job), subtitle: formatJobSubtitle(job) };
 

@@ -63,7 +63,7 @@ export function JobsScreen(): ReactElement {
           renderItem={({ item }) => <JobCard job={item} />}
         />
       ) : (
-        <TabScrollView>
+        <TabScrollView reload={result.reload}>
           {result.data ? (
             <NoJobs filter={filter} onClearFilter={() => setChipFilter(ALL_JOBS_FILTER)} />
           ) : (

@@ -51,7 +51,7 @@ export function UpdatesScreen(): ReactElement {
           }}
         />
       ) : (
-        <TabScrollView>
+        <TabScrollView reload={result.reload}>
           {notifications ? (
             <EmptyState
               icon="notifications"

@@ -43,7 +43,7 @@ export function UsersScreen(): ReactElement {
         </>
       }
     >
-      <TabScrollView hasFloatingButton>
+      <TabScrollView reload={result.reload} hasFloatingButton>
         {users ? (
           <UserGroups users={users} searchText={searchText} />
         ) : (
@@ -52,7 +52,7 @@ export function UsersScreen(): ReactElement {
       </TabScrollView>
       <FloatingButton label="Add user" icon="person-add" onPress={() => navigation.navigate('AddUser')} />
       {isAddingBranch && (
-        <Sheet title="Add branch" hasCloseButton onClose={() => setIsAddingBranch(false)}>
+        <Sheet title="Add branch" hasCloseButton hasInput onClose={() => setIsAddingBranch(false)}>
           <NewBranchForm onCreated={() => setIsAddingBranch(false)} />
         </Sheet>
       )}

@@ -16,6 +16,7 @@ import { SegmentedControl } from '../../components/common/ui/segmented-control';
 import { JobLoader } from '../../components/jobs/job-loader';
 import { JobSummaryCard } from '../../components/workflow/job-summary-card';
 import { useZodForm } from '../../hooks/common/use-zod-form';
+import { combineActions } from '../../hooks/jobs/combine-actions';
 import { useApprovePurchase, useRejectPurchase } from '../../hooks/jobs/use-job-actions';
 import { formatJobSubtitle } from '../../lib/format/format-job';
 import type { ScreenProps } from '../../lib/navigation/routes';
@@ -30,7 +31,11 @@ function DecisionForm({ job }: { job: Job }): ReactElement {
   const rejectionForm = useZodForm(reasonFieldsSchema, { reason: '' });
   const approval = useApprovePurchase(job);
   const rejection = useRejectPurchase(job);
-  const header = { title: 'Purchase decision', subtitle: formatJobSubtitle(job) };
+  const screenProps = {
+    title: 'Purchase decision',
+    subtitle: formatJobSubtitle(job),
+    hasOtherInput: approvalForm.formState.isDirty || rejectionForm.formState.isDirty,
+  };
 
   const outcomeChoice = (
     <>
@@ -51,10 +56,10 @@ function DecisionForm({ job }: { job: Job }): ReactElement {
     return (
       <FormScreen
         key={outcome}
-        {...header}
+        {...screenProps}
         form={rejectionForm}
         fieldLabels={{ reason: 'Reason' }}
-        action={rejection}
+        action={combineActions(rejection, approval)}
         submitLabel="Reject purchase"
         submitVariant="danger"
       >
@@ -72,10 +77,10 @@ function DecisionForm({ job }: { job: Job }): ReactElement {
   return (
     <FormScreen
       key={outcome}
-      {...header}
+      {...screenProps}
       form={approvalForm}
       fieldLabels={{ maxPriceCents: 'Maximum price' }}
-      action={approval}
+      action={combineActions(approval, rejection)}
       submitLabel="Approve purchase"
     >
       {outcomeChoice}

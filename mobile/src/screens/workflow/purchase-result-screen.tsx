@@ -16,6 +16,7 @@ import { JobLoader } from '../../components/jobs/job-loader';
 import { JobSummaryCard } from '../../components/workflow/job-summary-card';
 import { OverrunSheet } from '../../components/workflow/overrun-sheet';
 import { useZodForm } from '../../hooks/common/use-zod-form';
+import { combineActions } from '../../hooks/jobs/combine-actions';
 import { useRecordLoss, useRecordPurchase, type PurchaseValues } from '../../hooks/jobs/use-job-actions';
 import { toCalendarDate } from '../../lib/format/format-date';
 import { formatJobSubtitle } from '../../lib/format/format-job';
@@ -37,7 +38,11 @@ function PurchaseResultForm({ job }: { job: Job }): ReactElement {
   const lossForm = useZodForm(reasonFieldsSchema, { reason: '' });
   const purchase = useRecordPurchase(job);
   const loss = useRecordLoss(job);
-  const header = { title: 'Record purchase', subtitle: formatJobSubtitle(job) };
+  const screenProps = {
+    title: 'Record purchase',
+    subtitle: formatJobSubtitle(job),
+    hasOtherInput: purchaseForm.formState.isDirty || lossForm.formState.isDirty,
+  };
 
   function sendPurchase(values: PurchaseValues): void {
     if (getOverrunCents(job, values.finalPriceCents) > 0) setUnconfirmedOverrun(values);
@@ -68,10 +73,10 @@ function PurchaseResultForm({ job }: { job: Job }): ReactElement {
     return (
       <FormScreen
         key={outcome}
-        {...header}
+        {...screenProps}
         form={lossForm}
         fieldLabels={{ reason: 'Note' }}
-        action={loss}
+        action={combineActions(loss, purchase)}
         submitLabel="Record as lost"
         submitVariant="danger"
       >
@@ -90,10 +95,10 @@ function PurchaseResultForm({ job }: { job: Job }): ReactElement {
   return (
     <FormScreen
       key={outcome}
-      {...header}
+      {...screenProps}
       form={purchaseForm}
       fieldLabels={PURCHASE_LABELS}
-      action={{ ...purchase, send: sendPurchase }}
+      action={{ ...combineActions(purchase, loss), send: sendPurchase }}
       submitLabel="Save purchase"
     >
       {outcomeChoice}

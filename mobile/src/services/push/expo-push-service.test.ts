@@ -10,6 +10,7 @@ jest.mock('expo-notifications', () => ({
   dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -34,6 +35,19 @@ function subscribeToTaps() {
 beforeEach(() => jest.resetAllMocks());
 
 describe('register', () => {
+  beforeEach(() => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  });
+
+  it('does not request a permission that is already granted', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ granted: true, canAskAgain: true });
+    Notifications.getDevicePushTokenAsync.mockResolvedValue({ type: 'android', data: 'abc' });
+
+    await createExpoPushService().register();
+
+    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
   it.each(['ios', 'android'])('prefixes the token with %s', async (type) => {
     Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
     Notifications.getDevicePushTokenAsync.mockResolvedValue({ type, data: 'abc' });

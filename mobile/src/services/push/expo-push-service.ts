@@ -33,8 +33,7 @@ export function createExpoPushService(): PushService {
         name: 'Job updates',
         importance: Notifications.AndroidImportance.HIGH,
       });
-      const { granted } = await Notifications.requestPermissionsAsync();
-      if (!granted) return null;
+      if (!(await obtainPermission())) return null;
 
       const token = await Notifications.getDevicePushTokenAsync();
       return `${token.type}:${token.data}`;
@@ -65,4 +64,11 @@ export function createExpoPushService(): PushService {
       return () => subscription.remove();
     },
   };
+}
+
+/** On Android every request pauses and resumes the app, so none is made unless it can show the prompt. */
+async function obtainPermission(): Promise<boolean> {
+  const permission = await Notifications.getPermissionsAsync();
+  if (permission.granted || !permission.canAskAgain) return permission.granted;
+  return (await Notifications.requestPermissionsAsync()).granted;
 }

@@ -15,7 +15,7 @@ export function ErrorBanner({
   tone = 'danger',
   icon = 'alert-circle',
 }: ErrorBannerProps): ReactElement {
-  useAnnouncement(title);
+  useAnnouncement(message ? `${title}. ${message}` : title);
 
   return (
     <View accessible role="alert">

@@ -20,6 +20,7 @@ import { Icon } from '../ui/icon';
 import { Touchable } from '../ui/touchable';
 
 const TOAST_VISIBLE_MS = 4_000;
+const ACTION_TOAST_VISIBLE_MS = 10_000;
 const FOOTER_CLEARANCE = BUTTON_HEIGHT + 3 * SPACING.gap;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
@@ -29,7 +30,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(() => setToast(null), TOAST_VISIBLE_MS);
+    const timer = setTimeout(() => setToast(null), toast.action ? ACTION_TOAST_VISIBLE_MS : TOAST_VISIBLE_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 

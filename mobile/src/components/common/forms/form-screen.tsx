@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { InvalidFieldsBanner } from './invalid-fields-banner';
 import { LeaveGuard, type LeaveGuardProps } from './leave-guard';
@@ -51,7 +51,8 @@ export function FormScreen<Input extends FieldValues, Output>({
 }: FormScreenProps<Input, Output>): ReactElement {
   const navigation = useStackNavigation();
   const isFocused = useIsFocused();
-  const { isDirty, submitCount, errors } = useFormState({ control: form.control });
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const [refusalCount, setRefusalCount] = useState(0);
   const closeScreen = useEffectEvent(() => (onFinished ? onFinished() : navigation.goBack()));
 
   // In an effect, so that the leave guard has been lifted by then.
@@ -59,9 +60,16 @@ export function FormScreen<Input extends FieldValues, Output>({
     if (action.isFinished && isFocused) closeScreen();
   }, [action.isFinished, isFocused]);
 
-  function handleSubmit(): void {
-    Keyboard.dismiss();
-    void form.handleSubmit((values) => action.send(values), playRefusalHaptic)();
+  function handleValid(values: Output): void {
+    void KeyboardController.dismiss();
+    action.send(values);
+  }
+
+  async function handleInvalid(): Promise<void> {
+    playRefusalHaptic();
+    // While the keyboard closes, the scroll view overrides a scroll to the banner.
+    await KeyboardController.dismiss();
+    setRefusalCount((count) => count + 1);
   }
 
   const footer = (
@@ -71,7 +79,7 @@ export function FormScreen<Input extends FieldValues, Output>({
         label={submitLabel}
         variant={submitVariant}
         isBusy={action.isPending || action.isFinished}
-        onPress={handleSubmit}
+        onPress={form.handleSubmit(handleValid, handleInvalid)}
       />
     </>
   );
@@ -79,7 +87,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   return (
     <FormProvider {...form}>
       <StackScreen {...headerProps} isForm footer={footer}>
-        {submitCount > 0 && <ScrollAnchor key={submitCount} />}
+        {refusalCount > 0 && <ScrollAnchor key={refusalCount} />}
         <InvalidFieldsBanner errors={errors} fieldLabels={fieldLabels} />
         {children}
       </StackScreen>

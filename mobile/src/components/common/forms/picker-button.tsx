@@ -34,6 +34,7 @@ export function PickerButton({
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}: ${valueText ?? placeholder}`}
+        accessibilityHint={fieldProps.error ?? undefined}
         onPress={handlePress}
         style={[styles.box, Boolean(fieldProps.error) && styles.invalid]}
       >

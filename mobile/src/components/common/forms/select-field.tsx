@@ -48,6 +48,7 @@ export function SelectField({
           title={isCreating ? creation.label : fieldProps.label}
           message={options.length === 0 && !isCreating ? emptyMessage : undefined}
           hasCloseButton
+          hasInput={isCreating}
           onClose={() => setSheetPage(null)}
         >
           {isCreating ? (

@@ -28,6 +28,7 @@ export function TextField({
         onChangeText={onChange}
         onBlur={onBlur}
         isInvalid={fieldState.invalid}
+        accessibilityHint={fieldState.error?.message}
         style={[textBoxProps.multiline && styles.multiline, style]}
       />
     </Field>

@@ -1,9 +1,9 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { PagedResult } from '../../../hooks/common/use-paged-query';
-import { usePullToRefresh } from '../../../hooks/common/use-pull-to-refresh';
+import { useRefreshControl } from '../../../hooks/common/use-refresh-control';
 import { SPACING, useColors } from '../../../theme';
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/floating-button';
 
@@ -18,7 +18,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
 }: PagedListProps<Item>): ReactElement {
   const colors = useColors();
-  const { isRefreshing, refresh } = usePullToRefresh(result.reload);
+  const refreshControl = useRefreshControl(result.reload);
 
   return (
     <FlashList
@@ -32,14 +32,7 @@ export function PagedList<Item extends { id: string }>({
         ) : null
       }
       onEndReached={result.loadMore}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refresh}
-          tintColor={colors.primaryText}
-          colors={[colors.primary]}
-        />
-      }
+      refreshControl={refreshControl}
       // A new item at the top must appear, not be scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +17,8 @@ interface SheetProps {
   badge?: ReactNode;
   /** For a sheet whose content has no button that closes it. */
   hasCloseButton?: boolean;
+  /** A tap outside and Android's Back then only hide the keyboard, so that no typed text is lost. */
+  hasInput?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -26,11 +29,14 @@ export function Sheet({
   message,
   badge,
   hasCloseButton,
+  hasInput,
   onClose,
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const handleDismiss = hasInput ? Keyboard.dismiss : onClose;
 
   return (
     <Modal
@@ -38,13 +44,19 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      visible={isFocused}
+      onRequestClose={handleDismiss}
     >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { paddingTop: insets.top + TOUCH_TARGET_SIZE }]}
       >
-        <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={handleDismiss}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View
           entering={SlideInDown.duration(DURATIONS_MS.transition)}
           onAccessibilityEscape={onClose}

@@ -38,7 +38,9 @@ export function StackScreen({
   function scrollToView(view: ViewInstance): void {
     if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_left, top) => {
-      scrollRef.current?.scrollTo({ y: Math.max(0, top - SPACING.gutter), animated: !isMotionReduced });
+      const target = { y: Math.max(0, top - SPACING.gutter), animated: !isMotionReduced };
+      // Android runs a scroll command before it mounts the new content, and would clamp it to the old height.
+      requestAnimationFrame(() => scrollRef.current?.scrollTo(target));
     });
   }
 

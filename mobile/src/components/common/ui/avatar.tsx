@@ -44,7 +44,7 @@ export function Avatar({ name, userRole, size = 40, isOnHeader }: AvatarProps): 
       <AppText
         variant="cardTitle"
         color={isOnHeader ? 'primaryText' : tone}
-        isFitted
+        maxFontSizeMultiplier={1.2}
         style={{ fontSize: size * 0.36, lineHeight: size / 2 }}
       >
         {getInitials(name)}

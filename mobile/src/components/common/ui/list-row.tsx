@@ -43,6 +43,7 @@ export function RadioRow({
     <Touchable
       role="radio"
       aria-label={content.title}
+      accessibilityHint={content.subtitle ?? undefined}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.row}

@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -7,8 +14,15 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a `Pressable` with a role and press feedback. */
 export function Touchable({ style, role = 'button', ...pressableProps }: TouchableProps): ReactElement {
+  // iOS has no tab trait, so VoiceOver would read a tab as plain text.
+  const platformRole = role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
+
   return (
-    <Pressable {...pressableProps} role={role} style={({ pressed }) => [style, pressed && styles.pressed]} />
+    <Pressable
+      {...pressableProps}
+      role={platformRole}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    />
   );
 }
 

@@ -33,7 +33,7 @@ interface ChecklistGroupCardProps {
   group: ChecklistGroup;
   checklist: Checklist;
   isOpen: boolean;
-  scrollsIntoView: boolean;
+  shouldScrollIntoView: boolean;
   onToggle: () => void;
   onMarkRestOk: () => void;
   /** The item rows, shown while the group is open. */
@@ -44,7 +44,7 @@ export function ChecklistGroupCard({
   group,
   checklist,
   isOpen,
-  scrollsIntoView,
+  shouldScrollIntoView,
   onToggle,
   onMarkRestOk,
   children,
@@ -56,7 +56,7 @@ export function ChecklistGroupCard({
   return (
     <ListCard>
       <View>
-        {isOpen && scrollsIntoView && <ScrollAnchor />}
+        {isOpen && shouldScrollIntoView && <ScrollAnchor />}
         <Touchable
           aria-label={`${group.label}, ${progressText}`}
           aria-expanded={isOpen}

@@ -27,7 +27,7 @@ export function ChecklistSection({ submission }: { submission: DraftSubmission }
   const [openGroup, setOpenGroup] = useState(initialGroup);
   const focusedItemKey = focusedError && 'itemKey' in focusedError ? focusedError.itemKey : null;
   // The section opens at its top, so that the banners above the first group stay in view.
-  const scrollsToOpenGroup = openGroup !== initialGroup || focusedError?.code === 'checklistIncomplete';
+  const shouldScrollToOpenGroup = openGroup !== initialGroup || focusedError?.code === 'checklistIncomplete';
   const dismissUndoRef = useRef<(() => void) | null>(null);
 
   // Undo is offered only while its effect is in view.
@@ -59,7 +59,7 @@ export function ChecklistSection({ submission }: { submission: DraftSubmission }
       group={group}
       checklist={checklist}
       isOpen={group === openGroup}
-      scrollsIntoView={scrollsToOpenGroup}
+      shouldScrollIntoView={shouldScrollToOpenGroup}
       onToggle={() => setOpenGroup(group === openGroup ? undefined : group)}
       onMarkRestOk={() => markRestOk(group)}
     >

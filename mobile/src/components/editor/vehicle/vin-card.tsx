@@ -38,7 +38,7 @@ export function VinCard({ wasSubmitRefused, autoFocus }: VinCardProps): ReactEle
   const { data: vin, error } = vinSchema.safeParse(typedVin);
   const characterCount = (vin ?? normalizeIdentifier(typedVin)).length;
   const correction = vin ? null : suggestVinCorrection(typedVin);
-  const isChecked = vin !== undefined && hasValidCheckDigit(vin);
+  const isCheckDigitValid = vin !== undefined && hasValidCheckDigit(vin);
   // A VIN that is still being typed is not an error yet.
   const isErrorVisible = wasSubmitRefused || correction !== null || characterCount >= VIN_LENGTH;
   const errorMessage = isErrorVisible ? error?.issues[0]?.message : undefined;
@@ -59,14 +59,14 @@ export function VinCard({ wasSubmitRefused, autoFocus }: VinCardProps): ReactEle
         // All 17 characters must stay in view.
         maxFontSizeMultiplier={1.4}
         isInvalid={errorMessage !== undefined}
-        trailing={isChecked && <Icon name="checkmark-circle" size={22} color="success" />}
+        trailing={isCheckDigitValid && <Icon name="checkmark-circle" size={22} color="success" />}
         style={typedVin !== '' && styles.vin}
       />
       <FieldMessage
         error={errorMessage}
         hint={joinDetails(
           `${characterCount} of ${VIN_LENGTH} characters`,
-          isChecked && 'Check digit matches',
+          isCheckDigitValid && 'Check digit matches',
         )}
       />
       {correction ? (
@@ -78,7 +78,7 @@ export function VinCard({ wasSubmitRefused, autoFocus }: VinCardProps): ReactEle
           onPress={() => editor.setFields({ vin: correction })}
         />
       ) : null}
-      {vin !== undefined && !isChecked && <CheckDigitWarning vin={vin} />}
+      {vin !== undefined && !isCheckDigitValid && <CheckDigitWarning vin={vin} />}
       {isCameraDenied ? (
         <CameraDeniedBanner message="Type the VIN, or allow the camera to scan it." />
       ) : (

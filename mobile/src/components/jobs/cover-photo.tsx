@@ -6,7 +6,7 @@ import { SlotOutline } from '../artwork/slot-outline';
 import { PhotoImage } from '../photos/photo-image';
 import { Thumbnail } from '../photos/thumbnail';
 
-interface JobPictureProps {
+interface CoverPhotoProps {
   photoKey: string | null | undefined;
   /** Draws the full-size photo over the thumbnail, which would look blurred at screen width. */
   isLarge?: boolean;
@@ -14,14 +14,14 @@ interface JobPictureProps {
 }
 
 /** The cover photo, or the outline of a car until there is one. */
-export function JobPicture({ photoKey, isLarge, style }: JobPictureProps): ReactElement {
+export function CoverPhoto({ photoKey, isLarge, style }: CoverPhotoProps): ReactElement {
   const styles = useStyles();
   const outline = <SlotOutline slot="left" opacity={0.55} />;
 
   if (photoKey) {
     return (
       <Thumbnail photoKey={photoKey} fallback={outline} style={style}>
-        {isLarge && <PhotoImage photoKey={photoKey} size="full" renderFailure={() => null} />}
+        {isLarge && <PhotoImage photoKey={photoKey} size="full" />}
       </Thumbnail>
     );
   }

@@ -7,11 +7,12 @@ import { applyTimeout } from '../../../services/firebase/apply-timeout';
 
 const DOWNLOAD_CONCURRENCY = 6;
 
-export async function shareReportPdf(
+/** Downloads the thumbnails and embeds them in the report's HTML. */
+export async function buildReportHtml(
   job: Job,
   inspection: Inspection,
   { mediaStore, reportExporter }: Pick<AppServices, 'mediaStore' | 'reportExporter'>,
-): Promise<void> {
+): Promise<string> {
   const downloadLimit = pLimit(DOWNLOAD_CONCURRENCY);
 
   async function fetchImageEntry(photoKey: string): Promise<[string, string]> {
@@ -23,9 +24,5 @@ export async function shareReportPdf(
   }
 
   const imageUris = new Map(await Promise.all(inspection.photos.map(({ key }) => fetchImageEntry(key))));
-  // A VIN holds only letters and digits, so it is safe in a file name.
-  await reportExporter.sharePdf(
-    renderReport({ job, inspection, imageUris }),
-    `Inspection-${inspection.vin}.pdf`,
-  );
+  return renderReport({ job, inspection, imageUris });
 }
