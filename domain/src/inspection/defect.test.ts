@@ -46,6 +46,10 @@ describe('defectFormSchema', () => {
 });
 
 describe('estimateRepairs', () => {
+  it('counts an estimate of zero as an estimate', () => {
+    expect(estimateRepairs([buildDefect({ estimatedCostCents: 0 })]).unestimatedDefectCount).toBe(0);
+  });
+
   it('sums the defects that have an estimate', () => {
     const defects = [28_000, null, 4_550].map((estimatedCostCents) => buildDefect({ estimatedCostCents }));
 

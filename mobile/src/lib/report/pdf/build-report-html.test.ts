@@ -7,7 +7,7 @@ import { buildJob } from '../../../../../tests/support/factories/job';
 const mediaStore = { getUrl: async (key) => `https://bucket.test/${key}` };
 
 it('embeds the thumbnail of every photo', async () => {
-  const inspection = buildSubmittedInspection();
+  const inspection = buildSubmittedInspection({ defects: [buildDefect()] });
   const reportExporter = { fetchImageDataUri: async (url) => `data:${url}` };
 
   const html = await buildReportHtml(buildJob(), inspection, { mediaStore, reportExporter });
