@@ -1,10 +1,14 @@
 const resolveWithReanimated = require('react-native-reanimated/jest/resolver');
 
-/** Resolves Firebase Auth to its React Native build, the only one with `getReactNativePersistence`. */
+const CONDITIONS_BY_PACKAGE = new Map([
+  // Only the React Native build has `getReactNativePersistence`.
+  ['@firebase/auth', ['react-native', 'require', 'default']],
+  // A phone uses WebChannel, like this build. The Node build uses gRPC, whose frames the emulator can corrupt.
+  ['@firebase/firestore', ['browser', 'require', 'default']],
+]);
+
 module.exports = function resolveModule(request, options) {
-  const conditions =
-    request === '@firebase/auth'
-      ? options.conditions?.filter((condition) => condition !== 'node')
-      : options.conditions;
+  const conditions = CONDITIONS_BY_PACKAGE.get(request) ?? options.conditions;
+
   return resolveWithReanimated(request, { ...options, conditions });
 };
