@@ -1,12 +1,8 @@
 import { addEventListener } from '@react-native-community/netinfo';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
-import { connectFunctionsEmulator } from 'firebase/functions';
 
-import { LOOPBACK_HOST, PORTS } from '../../../dev/emulator-settings';
-
-/** Distinguishes the app's callable requests from those of the team's sessions, which share `fetch`. */
-const APP_FUNCTIONS_HOST = 'localhost';
-const APP_AUTH_QUERY = 'key=emulator';
+/** Distinguishes the app's requests from those of the team's sessions, which use the loopback IP address. */
+export const APP_HOST = 'localhost';
 const REQUEST_TIMEOUT_MS = 20_000;
 const SHORTENED_TIMEOUT_MS = 500;
 
@@ -19,22 +15,22 @@ const { fetch: realFetch, setTimeout: realSetTimeout } = globalThis;
 export function createNetwork() {
   const netInfoListeners = new Set();
   const lostResponseNames = new Set();
-  /** The name of each callable that the app has tried to send, in order. */
-  const callableNames = [];
+  /** The last path segment of each request, which for a callable is its name. */
+  const requestNames = [];
   let state = 'online';
   let stallEnd = Promise.withResolvers();
   let firestore = null;
 
   async function fetchAsApp(url, init) {
-    const name = url.split('/').at(-1);
-    if (url.includes(APP_FUNCTIONS_HOST)) callableNames.push(name);
+    const requestName = url.split('/').at(-1);
+    requestNames.push(requestName);
     if (state !== 'online') {
       if (state === 'stalled') await stallEnd.promise;
       throw new TypeError('Network request failed');
     }
 
-    const response = await realFetch(url.replace(APP_FUNCTIONS_HOST, LOOPBACK_HOST), init);
-    if (lostResponseNames.delete(name)) throw new TypeError('Network request failed');
+    const response = await realFetch(url, init);
+    if (lostResponseNames.delete(requestName)) throw new TypeError('Network request failed');
     return response;
   }
 
@@ -43,14 +39,34 @@ export function createNetwork() {
     stallEnd = Promise.withResolvers();
   }
 
-  globalThis.fetch = (url, init) => {
-    const isAppRequest = url.includes(APP_FUNCTIONS_HOST) || url.includes(APP_AUTH_QUERY);
-    return isAppRequest ? fetchAsApp(url, init) : realFetch(url, init);
+  async function setState(nextState) {
+    if (nextState === state) return;
+    state = nextState;
+    failStalledRequests();
+    if (firestore) await (state === 'online' ? enableNetwork(firestore) : disableNetwork(firestore));
+    for (const listener of netInfoListeners) listener({ isConnected: state !== 'offline' });
+  }
+
+  async function attachApp(appFirestore) {
+    firestore = appFirestore;
+    if (state !== 'online') await disableNetwork(firestore);
+  }
+
+  function detachApp() {
+    firestore = null;
+    failStalledRequests();
+  }
+
+  globalThis.fetch = (resource, init) => {
+    // Firestore passes a `Request`. It logs each failed one, so it is cut off with `disableNetwork` instead.
+    const isAppUrl = typeof resource === 'string' && resource.startsWith(`http://${APP_HOST}`);
+    return isAppUrl ? fetchAsApp(resource, init) : realFetch(resource, init);
   };
   // Not a Jest spy, which Testing Library would take for fake timers.
   globalThis.setTimeout = (callback, delayMs, ...args) => {
     const isShortened = state === 'stalled' && delayMs === REQUEST_TIMEOUT_MS;
-    return realSetTimeout(callback, isShortened ? SHORTENED_TIMEOUT_MS : delayMs, ...args);
+    // Unreferenced, because a closed Firestore channel leaves a 45-second timer that would delay Jest's exit.
+    return realSetTimeout(callback, isShortened ? SHORTENED_TIMEOUT_MS : delayMs, ...args).unref();
   };
   addEventListener.mockImplementation((listener) => {
     netInfoListeners.add(listener);
@@ -59,25 +75,12 @@ export function createNetwork() {
   });
 
   return {
-    countCalls: (callableName) => callableNames.filter((name) => name === callableName).length,
+    setState,
+    attachApp,
+    detachApp,
+    /** Includes the calls that failed. */
+    countCalls: (callableName) => requestNames.filter((name) => name === callableName).length,
     /** The server executes the next call of `callableName`, but its response does not arrive. */
     loseNextResponse: (callableName) => lostResponseNames.add(callableName),
-    async setState(nextState) {
-      if (nextState === state) return;
-      state = nextState;
-      failStalledRequests();
-      // In Node, Firestore uses gRPC instead of `fetch`.
-      if (firestore) await (state === 'online' ? enableNetwork(firestore) : disableNetwork(firestore));
-      for (const listener of netInfoListeners) listener({ isConnected: state !== 'offline' });
-    },
-    async attachApp(firebase) {
-      firestore = firebase.firestore;
-      connectFunctionsEmulator(firebase.functions, APP_FUNCTIONS_HOST, PORTS.functions);
-      if (state !== 'online') await disableNetwork(firestore);
-    },
-    detachApp() {
-      firestore = null;
-      failStalledRequests();
-    },
   };
 }

@@ -5,9 +5,8 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { terminate } from 'firebase/firestore';
 import { AppState } from 'react-native';
 
-import { createNetwork } from './network';
+import { APP_HOST, createNetwork } from './network';
 import { createEmulatorServices } from '../../../dev/app/emulator-services';
-import { LOOPBACK_HOST } from '../../../dev/emulator-settings';
 import { App } from '../../../mobile/src/app';
 import { createFakeDevice } from '../fake-device';
 
@@ -29,12 +28,12 @@ export function createPhone() {
 
   async function launchApp() {
     const services = createEmulatorServices({
-      host: LOOPBACK_HOST,
+      host: APP_HOST,
       persistence: getReactNativePersistence(AsyncStorage),
       fileUploader: device.fileUploader,
     });
     firebase = services.firebase;
-    await network.attachApp(firebase);
+    await network.attachApp(firebase.firestore);
     await render(<App services={{ ...device, ...services }} />);
   }
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { configure, waitFor } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
 
 import { createPhone } from './phone';
 import { resetWithTeam } from '../emulator/team';
@@ -16,6 +17,8 @@ export function setUpPhoneAndTeam() {
   const team = {};
   const consoleSpies = [jest.spyOn(console, 'warn'), jest.spyOn(console, 'error')];
   configure({ asyncUtilTimeout: QUERY_TIMEOUT_MS });
+  // The emulator sometimes drops a stream, which Firestore reopens by itself after a warning.
+  setLogLevel('error');
 
   beforeEach(async () => {
     // Real listeners update the app at any time, so updates outside `act` are expected.
@@ -23,7 +26,8 @@ export function setUpPhoneAndTeam() {
     jest.clearAllMocks();
     await AsyncStorage.clear();
     Object.assign(phone, createPhone());
-    Object.assign(team, await resetWithTeam());
+    // Retried, because a function that the previous test started can still hold a lock on a document.
+    Object.assign(team, await waitFor(resetWithTeam));
   });
 
   afterEach(async () => {

@@ -28,7 +28,7 @@ function createProject({ watchPlugins, maxWorkers, passWithNoTests, ...preset })
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
-      '/node_modules/(firebase-admin|firebase-functions|@react-native/babel-preset)/',
+      '/node_modules/(firebase-admin|firebase-functions|@firebase/auth|@firebase/firestore|@react-native/babel-preset)/',
     ],
   };
 }
@@ -44,6 +44,12 @@ export const reactNativeProjects = [
     displayName: 'mobile',
     testMatch: ['<rootDir>/{mobile/src,tests/reliability}/**/*.test.{ts,tsx}'],
   },
-  { ...createProject(iosPreset), ...acceptanceOptions, displayName: 'acceptance-ios' },
+  {
+    ...createProject(iosPreset),
+    ...acceptanceOptions,
+    displayName: 'acceptance-ios',
+    // The scenarios do not depend on the platform, so they run under the Android preset only.
+    testPathIgnorePatterns: ['<rootDir>/tests/acceptance/scenarios/'],
+  },
   { ...createProject(androidPreset), ...acceptanceOptions, displayName: 'acceptance-android' },
 ];

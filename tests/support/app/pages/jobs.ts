@@ -8,7 +8,7 @@ import { fillField, findControl, pressControl } from '../controls';
 const MOCK_CARD_HEIGHT = 100;
 
 function getCardName(job) {
-  return new RegExp(`^${getJobTitle(job)} `);
+  return new RegExp(`${getJobTitle(job)} `);
 }
 
 export function findJobCard(job) {
@@ -30,7 +30,9 @@ export async function launchIntoJob(phone, session, job) {
 
 export async function scrollJobsPast(visibleJob, cardCount) {
   const contentOffset = { x: 0, y: cardCount * MOCK_CARD_HEIGHT };
-  await fireEvent.scroll(await findJobCard(visibleJob), { nativeEvent: { contentOffset } });
+  let list = await findJobCard(visibleJob);
+  while (list.type !== 'RCTScrollView') list = list.parent;
+  await fireEvent.scroll(list, { nativeEvent: { contentOffset } });
 }
 
 export function searchJobs(text) {
