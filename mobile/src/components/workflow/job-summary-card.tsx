@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useStackNavigation } from '../../hooks/common/use-stack-navigation';
 import { formatInspectionSummary, formatYearRange } from '../../lib/format/format-job';
-import { joinDetails, keepOnOneLine } from '../../lib/format/format-text';
+import { joinDetails } from '../../lib/format/format-text';
 import { listPrices } from '../../lib/jobs/job-details';
 import { CardSection, ListCard } from '../common/ui/card';
 import { LinkRow, ListRow } from '../common/ui/list-row';
@@ -19,14 +19,14 @@ export function JobSummaryCard({ job }: { job: Job }): ReactElement {
   const picture = <CoverPhoto photoKey={summary?.coverPhotoKey} style={styles.picture} />;
 
   if (!summary) {
-    const request = joinDetails(
-      job.customerName,
-      formatYearRange(job),
-      keepOnOneLine(`up to ${formatMoney(job.budgetCents, job.currency)}`),
-    );
+    const request = joinDetails(formatYearRange(job), `up to ${formatMoney(job.budgetCents, job.currency)}`);
     return (
       <ListCard>
-        <ListRow title={getJobTitle(job)} subtitle={request} leading={picture} />
+        <ListRow
+          title={getJobTitle(job)}
+          subtitle={`${request}\nFor ${job.customerName}`}
+          leading={picture}
+        />
       </ListCard>
     );
   }

@@ -37,7 +37,7 @@ export function Skeleton({ layout }: { layout: SkeletonLayout }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   list: { gap: SPACING.gap },
-  block: { borderRadius: RADIUS.chip, backgroundColor: colors.neutralFill },
+  block: { borderRadius: RADIUS.chip, backgroundColor: colors.border },
   hero: { height: 160 },
   picture: { width: 96, height: 76 },
   avatar: { width: 40, height: 40, borderRadius: RADIUS.round },

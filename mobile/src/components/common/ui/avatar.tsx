@@ -34,6 +34,7 @@ export function Avatar({ name, userRole, size = 40, isOnHeader }: AvatarProps): 
       aria-hidden
       style={[
         styles.circle,
+        isOnHeader && { borderWidth: 1, borderColor: colors.border },
         {
           width: size,
           height: size,
