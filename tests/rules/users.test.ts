@@ -11,9 +11,11 @@ import {
   setDoc,
   updateDoc,
   where,
+  writeBatch,
 } from 'firebase/firestore';
 
 import { expectDenied, getFirestoreAs, setUpRulesEnvironment, USERS } from './rules-environment';
+import { writeDocuments } from '../support/emulator/documents';
 
 const READ_AT = '2027-01-08T10:00:00.000Z';
 
@@ -119,6 +121,17 @@ describe('notifications', () => {
   it('are marked read only by their owner', async () => {
     await assertSucceeds(updateDoc(getRefAs('customer', path), { readAt: READ_AT }));
     await expectDenied(updateDoc(getRefAs('organizer', path), { readAt: READ_AT }));
+  });
+
+  it('are marked read in a batch of 100, within the limit on get() calls', async () => {
+    const paths = Array.from({ length: 100 }, (_, index) => `${collectionPath}/${index}`);
+    await writeDocuments(Object.fromEntries(paths.map((unreadPath) => [unreadPath, { readAt: null }])));
+    const firestore = getFirestoreAs('customer');
+
+    const batch = writeBatch(firestore);
+    for (const unreadPath of paths) batch.update(doc(firestore, unreadPath), { readAt: READ_AT });
+
+    await assertSucceeds(batch.commit());
   });
 
   it.each([

@@ -1,4 +1,4 @@
-import { doc, setDoc, updateDoc, type Firestore } from 'firebase/firestore';
+import { doc, setDoc, updateDoc, writeBatch, type Firestore } from 'firebase/firestore';
 
 import { applyTimeout } from '../../services/firebase/apply-timeout';
 import { readOnce } from '../queries/live-query';
@@ -35,10 +35,12 @@ export async function markNotificationsRead(
   notifications: { id: string }[],
 ): Promise<void> {
   const readAt = new Date().toISOString();
-  const writes = notifications.map(({ id }) =>
-    updateDoc(doc(firestore, 'users', userId, 'notifications', id), { readAt }),
-  );
-  await applyTimeout(Promise.all(writes), 'markNotificationsRead');
+  // Separate writes would each raise a snapshot and a render.
+  const batch = writeBatch(firestore);
+  for (const { id } of notifications) {
+    batch.update(doc(firestore, 'users', userId, 'notifications', id), { readAt });
+  }
+  await applyTimeout(batch.commit(), 'markNotificationsRead');
 }
 
 export async function markAllNotificationsRead(firestore: Firestore, userId: string): Promise<void> {
