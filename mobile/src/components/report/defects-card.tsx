@@ -1,6 +1,7 @@
 import { estimateRepairs, type Defect } from '@lotmark/domain';
 import type { ReactElement } from 'react';
 
+import { useDeferredItems } from '../../hooks/common/use-deferred-items';
 import { formatMissingEstimates, formatRepairTotal } from '../../lib/format/format-repairs';
 import { SectionTitle } from '../common/layout/section-title';
 import { AppText } from '../common/ui/app-text';
@@ -17,6 +18,8 @@ interface DefectsCardProps {
 }
 
 export function DefectsCard({ defects, currency, onPhotoPress }: DefectsCardProps): ReactElement {
+  const renderedDefects = useDeferredItems(defects);
+
   if (defects.length === 0) {
     return (
       <ListCard>
@@ -39,7 +42,7 @@ export function DefectsCard({ defects, currency, onPhotoPress }: DefectsCardProp
         <SectionTitle title="Apparent defects" detail={String(defects.length)} />
         <DamageDiagram defects={defects} />
       </CardSection>
-      {defects.map((defect, index) => (
+      {renderedDefects.map((defect, index) => (
         <DefectRow
           key={defect.id}
           defect={defect}

@@ -2,6 +2,7 @@ import { ROLE_LABELS, type User } from '@lotmark/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDeferredItems } from '../../hooks/common/use-deferred-items';
 import { useStackNavigation } from '../../hooks/common/use-stack-navigation';
 import { joinDetails } from '../../lib/format/format-text';
 import { PAGE_SIZE } from '../../lib/queries/live-query';
@@ -16,13 +17,14 @@ import { TextButton } from '../common/ui/text-button';
 export function UserGroupCard({ title, users }: { title: string; users: User[] }): ReactElement | null {
   const navigation = useStackNavigation();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const visibleUsers = useDeferredItems(users.slice(0, visibleCount));
   if (users.length === 0) return null;
 
   return (
     <View style={styles.group}>
       <SectionTitle title={title} detail={String(users.length)} />
       <ListCard>
-        {users.slice(0, visibleCount).map((user) => (
+        {visibleUsers.map((user) => (
           <LinkRow
             key={user.id}
             title={user.name}

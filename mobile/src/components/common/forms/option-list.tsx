@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { SearchBox } from './search-box';
+import { useDeferredItems } from '../../../hooks/common/use-deferred-items';
 import { includesText } from '../../../lib/format/format-text';
 import { Caption } from '../ui/app-text';
 import { ListCard } from '../ui/card';
@@ -26,6 +27,7 @@ interface OptionListProps {
 export function OptionList({ options, value, onSelect }: OptionListProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const matches = options.filter(({ label, detail }) => includesText(`${label} ${detail ?? ''}`, searchText));
+  const visibleOptions = useDeferredItems(matches.slice(0, MAX_VISIBLE_OPTIONS));
 
   return (
     <>
@@ -34,7 +36,7 @@ export function OptionList({ options, value, onSelect }: OptionListProps): React
       )}
       {matches.length > 0 && (
         <ListCard>
-          {matches.slice(0, MAX_VISIBLE_OPTIONS).map((option) => (
+          {visibleOptions.map((option) => (
             <RadioRow
               key={option.value}
               title={option.label}

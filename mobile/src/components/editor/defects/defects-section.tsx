@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDraft } from '../../../context/draft-scope';
+import { useDeferredItems } from '../../../hooks/common/use-deferred-items';
 import { useOpenDefectForm } from '../../../hooks/drafts/use-open-defect-form';
 import { LOCATIONS_WITHOUT_PANEL } from '../../../lib/inspection/diagram-geometry';
 import { ChoiceChip } from '../../common/forms/choice-chip';
@@ -20,6 +21,7 @@ export function DefectsSection(): ReactElement {
     defects: draft.inspection.defects,
     currency: draft.job.currency,
   }));
+  const renderedDefects = useDeferredItems(defects);
 
   return (
     <>
@@ -46,7 +48,7 @@ export function DefectsSection(): ReactElement {
             leading={<IconBadge icon="sparkles" tone="success" />}
           />
         )}
-        {defects.map((defect, index) => (
+        {renderedDefects.map((defect, index) => (
           <DefectRow
             key={defect.id}
             defect={defect}

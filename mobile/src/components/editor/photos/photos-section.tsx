@@ -10,6 +10,7 @@ import { AddPhotoTile } from './add-photo-tile';
 import { DraftPhotoTile } from './draft-photo-tile';
 import { useDraft } from '../../../context/draft-scope';
 import { useCameraPermission } from '../../../hooks/camera/use-camera-permission';
+import { useDeferredItems } from '../../../hooks/common/use-deferred-items';
 import type { DraftSubmission } from '../../../hooks/drafts/use-draft-submission';
 import { joinDetails } from '../../../lib/format/format-text';
 import { SectionTitle } from '../../common/layout/section-title';
@@ -21,7 +22,7 @@ export function PhotosSection({ submission }: { submission: DraftSubmission }): 
   const photos = useDraft((draft) => draft.inspection.photos);
   const isCameraDenied = useCameraPermission().status === 'denied';
   const filledCount = REQUIRED_PHOTO_SLOTS.length - listMissingPhotoSlots(photos).length;
-  const otherPhotos = photos.filter((photo) => photo.slot === 'other');
+  const otherPhotos = useDeferredItems(photos.filter((photo) => photo.slot === 'other'));
 
   function renderSlot(slot: RequiredPhotoSlot): ReactElement | null {
     const label = PHOTO_SLOT_LABELS[slot];
