@@ -1,6 +1,7 @@
 import { ROLE_LABELS, ROLES } from '@lotmark/domain';
 import { expect } from '@playwright/test';
 
+import { openAgentJobList } from './support/open-job';
 import { resetWithCompany } from './support/sample-data';
 import { test } from './support/screenshot-fixture';
 import { FIRESTORE_URLS, stallRequests } from './support/stalled-requests';
@@ -44,8 +45,7 @@ test.describe('with the sample jobs', () => {
   });
 
   test('stored list offline', async ({ app, captureScreen }) => {
-    await app.signIn('saleAgent');
-    await expect(app.getButton(/Volkswagen Passat/).locator('img')).toHaveJSProperty('complete', true);
+    await openAgentJobList(app);
 
     await app.setOffline(true);
     await app.expectText(/^Offline/);

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { openJobAs } from './support/open-job';
+import { openAgentJobList, tapJobPush } from './support/open-job';
 import { incrementJobVersion, updateJob } from './support/sample-data';
 import { test } from './support/screenshot-fixture';
 import { stallRequests } from './support/stalled-requests';
@@ -9,7 +9,8 @@ import { UPLOAD_TIMEOUT_MS } from '../support/browser/editor-page';
 
 test.beforeEach('queue a revision with two new photos offline', async ({ app }) => {
   await seedEmulators();
-  await openJobAs(app, 'saleAgent', 'BMW 320d');
+  await openAgentJobList(app);
+  await tapJobPush(app, 'BMW 320d');
   await app.tapButton('Revise inspection');
   await app.openTab('Photos');
   await app.setOffline(true);

@@ -1,4 +1,5 @@
 import type { Role } from '@lotmark/domain';
+import { expect } from '@playwright/test';
 
 import { findJob } from './sample-data';
 import type { AppPage } from '../../support/browser/app-page';
@@ -19,4 +20,12 @@ export async function startInspection(app: AppPage) {
   await openJobAs(app, 'saleAgent', 'Mazda 6');
   await app.tapButton('Start inspection');
   await app.expectText('Next: Checklist');
+}
+
+/** Signs the agent in and waits for the covers in view, which cannot load once the device is offline. */
+export async function openAgentJobList(app: AppPage) {
+  await app.signIn('saleAgent');
+  for (const title of [/Škoda Superb/, /Volkswagen Passat/]) {
+    await expect(app.getButton(title).locator('img')).toHaveJSProperty('complete', true);
+  }
 }
