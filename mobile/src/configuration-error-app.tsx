@@ -19,7 +19,7 @@ export function ConfigurationErrorApp({ missingSettings }: { missingSettings: st
         >
           <Card>
             {missingSettings.map((settingName) => (
-              <AppText key={settingName} variant="captionStrong" selectable>
+              <AppText key={settingName} variant="hint" selectable>
                 {settingName}
               </AppText>
             ))}

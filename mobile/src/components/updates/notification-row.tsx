@@ -57,6 +57,7 @@ export function NotificationRow({
         >
           <ListRow
             title={message}
+            numberOfLines={2}
             subtitle={joinDetails(jobTitle, keepOnOneLine(actorName))}
             leading={<IconBadge {...EVENT_BADGES[type]} size={40} />}
             trailing={status}

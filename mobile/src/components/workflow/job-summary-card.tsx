@@ -24,6 +24,7 @@ export function JobSummaryCard({ job }: { job: Job }): ReactElement {
       <ListCard>
         <ListRow
           title={getJobTitle(job)}
+          numberOfLines={2}
           subtitle={`${request}\nFor ${job.customerName}`}
           leading={picture}
         />
@@ -35,6 +36,7 @@ export function JobSummaryCard({ job }: { job: Job }): ReactElement {
     <ListCard>
       <LinkRow
         title={getJobTitle(job)}
+        numberOfLines={2}
         subtitle={formatInspectionSummary(summary)}
         leading={picture}
         trailing={<GradeBadge grade={summary.grade} />}
@@ -48,5 +50,5 @@ export function JobSummaryCard({ job }: { job: Job }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: 72, height: 56 },
+  picture: { width: 64, height: 50 },
 });

@@ -8,22 +8,28 @@ import { AccessFields } from '../../components/users/access-fields';
 import { IdentityFields, USER_FIELD_LABELS } from '../../components/users/identity-fields';
 import { useZodForm } from '../../hooks/common/use-zod-form';
 import { useAddUser } from '../../hooks/users/use-user-actions';
+import { API_ERROR_NOTICES } from '../../lib/format/describe-api-error';
 
 export function AddUserScreen(): ReactElement {
   const form = useZodForm(newUserFormSchema, { email: '', name: '', role: 'saleAgent', branchId: null });
   const request = useAddUser();
+  const isEmailTaken = request.errorReason === 'emailTaken';
   const { setError } = form;
 
   useEffect(() => {
-    if (request.errorReason === 'emailTaken') setError('email', { message: 'Use another address' });
-  }, [request.errorReason, setError]);
+    if (isEmailTaken) setError('email', { type: 'server', message: API_ERROR_NOTICES.emailTaken.title });
+  }, [isEmailTaken, setError]);
 
   return (
     <FormScreen
       title="Add user"
       form={form}
       fieldLabels={USER_FIELD_LABELS}
-      action={{ ...request, isFinished: request.isSuccess }}
+      action={{
+        ...request,
+        errorReason: isEmailTaken ? null : request.errorReason,
+        isFinished: request.isSuccess,
+      }}
       submitLabel="Save user"
     >
       <Card>

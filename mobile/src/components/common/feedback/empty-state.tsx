@@ -39,7 +39,7 @@ export function EmptyState({ title, message, icon, tone = 'info', children }: Em
           {message}
         </AppText>
       </View>
-      {children}
+      <View style={styles.action}>{children}</View>
     </View>
   );
 }
@@ -62,5 +62,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.infoFill,
   },
   smallOutlineCircle: { width: 120, height: 120 },
+  action: { maxWidth: '100%' },
   text: { gap: SPACING.small, maxWidth: 330 },
 }));

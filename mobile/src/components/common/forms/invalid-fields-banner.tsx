@@ -11,7 +11,7 @@ interface InvalidFieldsBannerProps {
 
 export function InvalidFieldsBanner({ errors, fieldLabels }: InvalidFieldsBannerProps): ReactElement | null {
   const invalidLabels = Object.entries(fieldLabels)
-    .filter(([name]) => errors[name])
+    .filter(([name]) => errors[name] && errors[name].type !== 'server')
     .map(([, label]) => label);
 
   return invalidLabels.length > 0 ? (

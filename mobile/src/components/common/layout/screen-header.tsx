@@ -36,7 +36,7 @@ export function ScreenHeader({
           label={isForm ? 'Close' : 'Back'}
           onPress={navigation.goBack}
         />
-        <Flex>
+        <Flex style={!headerTrailing && styles.titleGutter}>
           <AppText role="heading" variant="screenTitle" numberOfLines={1}>
             {title}
           </AppText>
@@ -51,5 +51,6 @@ export function ScreenHeader({
 
 const useStyles = createThemedStyles((colors) => ({
   header: { backgroundColor: colors.header },
+  titleGutter: { marginRight: 10 },
   bar: { minHeight: 62, paddingHorizontal: SPACING.tiny },
 }));

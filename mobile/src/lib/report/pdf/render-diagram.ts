@@ -1,4 +1,4 @@
-import type { Defect } from '@lotmark/domain';
+import { SEVERITIES, SEVERITY_LABELS, type Defect } from '@lotmark/domain';
 
 import { html, type Html } from './html';
 import { COLOR_SCHEMES, SOLID_COLORS } from '../../../theme/colors';
@@ -15,9 +15,14 @@ const colors = COLOR_SCHEMES.light;
 
 export function renderDiagram(defects: Defect[]): Html {
   const markers = listDiagramMarkers(defects);
-  return html`<svg viewBox="0 0 ${DIAGRAM_WIDTH} ${DIAGRAM_HEIGHT}">
-    ${DIAGRAM_VIEWS.map((view) => renderView(view, markers))} ${markers.map(renderMarker)}
-  </svg>`;
+  const legend = SEVERITIES.map(
+    (severity) => html`<span class="chip ${SEVERITY_TONES[severity]}">${SEVERITY_LABELS[severity]}</span> `,
+  );
+
+  return html`<svg class="diagram" viewBox="0 0 ${DIAGRAM_WIDTH} ${DIAGRAM_HEIGHT}">
+      ${DIAGRAM_VIEWS.map((view) => renderView(view, markers))} ${markers.map(renderMarker)}
+    </svg>
+    <p class="legend">${markers.length > 0 && legend}</p>`;
 }
 
 function renderView(view: DiagramView, markers: DiagramMarker[]): Html {

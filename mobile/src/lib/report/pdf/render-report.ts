@@ -24,12 +24,27 @@ export function renderReport(content: ReportContent): string {
       <head>
         <meta charset="utf-8" />
         <title>${getJobTitle(content.job)} inspection report</title>
-        ${REPORT_STYLES}
+        ${REPORT_STYLES} ${renderPageFooter(content)}
       </head>
       <body>
         ${[renderSummary(content), renderDefects(content), renderChecklist(content), renderPhotos(content)]}
       </body>
     </html>`.markup;
+}
+
+/** A VIN holds only letters and digits, so it is safe in CSS. iOS ignores page margin boxes. */
+function renderPageFooter({ inspection }: ReportContent): Html {
+  return html`<style>
+    @page {
+      font: 8pt sans-serif;
+      @bottom-left {
+        content: 'Lotmark inspection report · ${inspection.vin}';
+      }
+      @bottom-right {
+        content: 'Page ' counter(page) ' of ' counter(pages);
+      }
+    }
+  </style>`;
 }
 
 function renderDefects(content: ReportContent): Html {

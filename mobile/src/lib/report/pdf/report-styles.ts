@@ -33,6 +33,8 @@ export const REPORT_STYLES: Html = {
     .stats div { flex: auto; padding: 2.5mm 4mm; border-radius: 2mm; background: ${colors.background}; }
     .stats b { display: block; font-size: 13pt; }
     .columns { display: grid; grid-template-columns: 1fr 1fr; gap: 10mm; }
+    .diagram { display: block; width: 100%; height: 72mm; }
+    .legend { margin-top: 2mm; text-align: center; }
     .notice { margin-top: 3mm; padding: 2.5mm 4mm; border-radius: 2mm; }
     .chip { display: inline-block; padding: 0.5mm 2.2mm; border-radius: 1.5mm; font-size: 9pt; font-weight: bold; white-space: nowrap; }
     .defect-photo { width: 28mm; }
