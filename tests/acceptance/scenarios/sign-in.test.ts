@@ -109,7 +109,7 @@ describe('a second user of the same phone', () => {
     const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
     const job = await createJobInStatus(team, 'submitted');
     await launchAs(phone, team.customer);
-    await phone.waitUntilCached('.thumbnail.jpg');
+    await phone.waitUntilCached(job.inspectionSummary.coverPhotoKey);
     await signOut();
 
     await signIn(phone, await createUserSession('customer'));
