@@ -17,9 +17,9 @@ import { TextButton } from '../common/ui/text-button';
 export function UserGroupCard({ title, users }: { title: string; users: User[] }): ReactElement | null {
   const navigation = useStackNavigation();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const sortedUsers = [...users.filter(({ active }) => active), ...users.filter(({ active }) => !active)];
   const visibleUsers = useDeferredItems(sortedUsers.slice(0, visibleCount));
   if (users.length === 0) return null;
-  const sortedUsers = [...users.filter(({ active }) => active), ...users.filter(({ active }) => !active)];
 
   return (
     <View style={styles.group}>
