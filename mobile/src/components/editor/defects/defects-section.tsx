@@ -1,5 +1,5 @@
 import { DEFECT_LOCATION_LABELS } from '@lotmark/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDraft } from '../../../context/draft-scope';
@@ -15,7 +15,8 @@ import { ListRow } from '../../common/ui/list-row';
 import { DamageDiagram } from '../../inspection/damage-diagram';
 import { DefectRow } from '../../inspection/defect-row';
 
-export function DefectsSection(): ReactElement {
+/** Memoized, because the editor renders again when the defect form opens. */
+export const DefectsSection = memo(function DefectsSection(): ReactElement {
   const openDefectForm = useOpenDefectForm();
   const { defects, currency } = useDraft((draft) => ({
     defects: draft.inspection.defects,
@@ -60,7 +61,7 @@ export function DefectsSection(): ReactElement {
       </ListCard>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   otherLocations: { justifyContent: 'center' },
