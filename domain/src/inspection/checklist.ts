@@ -1,8 +1,13 @@
 import { z } from 'zod';
 
-import { CHECKLIST_ITEM_KEYS, checklistItemKeySchema, type ChecklistItemKey } from './checklist-items';
+import {
+  CHECKLIST_ITEM_KEYS,
+  CHECKLIST_ITEM_KEYS_BY_GROUP,
+  checklistItemKeySchema,
+  type ChecklistItemKey,
+} from './checklist-items';
 
-export const checklistMarkSchema = z.enum(['ok', 'attention', 'fail']);
+const checklistMarkSchema = z.enum(['ok', 'attention', 'fail']);
 export type ChecklistMark = z.infer<typeof checklistMarkSchema>;
 export const CHECKLIST_MARKS = checklistMarkSchema.options;
 export const CHECKLIST_MARK_LABELS: Record<ChecklistMark, string> = {
@@ -17,82 +22,17 @@ export type Checklist = z.infer<typeof checklistSchema>;
 export const checklistNotesSchema = z.partialRecord(checklistItemKeySchema, z.string());
 
 export interface ChecklistGroup {
-  key: 'exterior' | 'interior' | 'engine' | 'tyres' | 'electrics';
+  key: keyof typeof CHECKLIST_ITEM_KEYS_BY_GROUP;
   label: string;
-  itemKeys: ChecklistItemKey[];
+  itemKeys: readonly ChecklistItemKey[];
 }
 
 export const CHECKLIST_GROUPS: ChecklistGroup[] = [
-  {
-    key: 'exterior',
-    label: 'Exterior',
-    itemKeys: [
-      'bodyPanels',
-      'paint',
-      'panelGaps',
-      'frame',
-      'bumpers',
-      'windscreen',
-      'sideAndRearGlass',
-      'mirrors',
-      'doors',
-      'corrosion',
-    ],
-  },
-  {
-    key: 'interior',
-    label: 'Interior',
-    itemKeys: [
-      'seatBelts',
-      'seats',
-      'dashboard',
-      'carpets',
-      'headlining',
-      'odour',
-      'steeringWheel',
-      'keysAndDocuments',
-    ],
-  },
-  {
-    key: 'engine',
-    label: 'Engine',
-    itemKeys: [
-      'starting',
-      'runningNoise',
-      'fluidLevels',
-      'leaks',
-      'coolingSystem',
-      'beltsAndHoses',
-      'exhaust',
-      'transmission',
-    ],
-  },
-  {
-    key: 'tyres',
-    label: 'Tyres',
-    itemKeys: [
-      'leftFrontTyre',
-      'leftRearTyre',
-      'rightRearTyre',
-      'rightFrontTyre',
-      'spareTyre',
-      'wheelsAndBrakes',
-    ],
-  },
-  {
-    key: 'electrics',
-    label: 'Electrics',
-    itemKeys: [
-      'warningLights',
-      'battery',
-      'headlights',
-      'indicators',
-      'wipersAndHorn',
-      'windowsAndLocks',
-      'climateControl',
-      'infotainment',
-    ],
-  },
+  { key: 'exterior', label: 'Exterior', itemKeys: CHECKLIST_ITEM_KEYS_BY_GROUP.exterior },
+  { key: 'interior', label: 'Interior', itemKeys: CHECKLIST_ITEM_KEYS_BY_GROUP.interior },
+  { key: 'engine', label: 'Engine', itemKeys: CHECKLIST_ITEM_KEYS_BY_GROUP.engine },
+  { key: 'tyres', label: 'Tyres', itemKeys: CHECKLIST_ITEM_KEYS_BY_GROUP.tyres },
+  { key: 'electrics', label: 'Electrics', itemKeys: CHECKLIST_ITEM_KEYS_BY_GROUP.electrics },
 ];
 
 /** Lists the items that have `mark`, in checklist order. `undefined` selects the unset items. */

@@ -69,10 +69,7 @@ export function validateChecklist(inspection: InspectionInput): InspectionError[
   return errors;
 }
 
-export function validateDefects({
-  defects,
-  photos,
-}: Pick<InspectionInput, 'defects' | 'photos'>): InspectionError[] {
+function validateDefects({ defects, photos }: InspectionInput): InspectionError[] {
   if (defects.length > MAX_DEFECT_COUNT) return [{ code: 'tooManyDefects' }];
 
   const knownPhotoKeys = new Set(photos.map((photo) => photo.key));

@@ -24,7 +24,6 @@ export const jobEventTypeSchema = z.enum([
   'paid',
   'cancelled',
 ]);
-export type JobEventType = z.infer<typeof jobEventTypeSchema>;
 
 export const jobEventSchema = z.object({
   /** `<jobVersion>-<index>`, so that the events of one action keep their order. */

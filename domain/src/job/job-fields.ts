@@ -38,7 +38,7 @@ export const yearOrderCheck = z.refine<z.infer<typeof yearRangeSchema>>(
   {
     path: ['yearTo'],
     message: "The last year can't be before the first",
-    // Runs even when another field is invalid, so that the form names every problem at once.
+    // Runs even when another field is invalid, so that the form shows every error at once.
     when: ({ value }) => yearRangeSchema.safeParse(value).success,
   },
 );

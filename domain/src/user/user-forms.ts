@@ -28,7 +28,7 @@ export const userAccessFormSchema = z
   .refine(({ role, branchId }) => branchId !== null || !requiresBranch(role), {
     path: ['branchId'],
     message: 'Sale agents and local managers need a branch',
-    // Runs even when another field is invalid, so that the form names every problem at once.
+    // Runs even when another field is invalid, so that the form shows every error at once.
     when: ({ value }) => typeof value === 'object' && value !== null,
   });
 

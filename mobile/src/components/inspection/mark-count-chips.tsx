@@ -13,7 +13,7 @@ interface MarkCountChipsProps {
   checklist: Checklist;
   marks: readonly ChecklistMark[];
   /** Defaults to every item. */
-  itemKeys?: ChecklistItemKey[];
+  itemKeys?: readonly ChecklistItemKey[];
 }
 
 const COUNT_SUFFIXES: Record<ChecklistMark, string> = { ok: 'OK', attention: 'attention', fail: 'failed' };
