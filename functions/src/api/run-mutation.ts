@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 
 import type { User } from '@lotmark/domain';
+import stableStringify from 'fast-json-stable-stringify';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
@@ -24,7 +25,8 @@ export function runMutation<Result>(
   resultSchema: z.ZodType<Result>,
   mutate: (mutation: Mutation) => Promise<Result>,
 ): Promise<Result> {
-  const payloadHash = hashPayload([callableName, request]);
+  // The order of object keys can change when a client stores and restores a request.
+  const payloadHash = hash('sha256', stableStringify([callableName, request]));
 
   return runTransaction(async (transaction) => {
     const caller = await readCaller(transaction, claims);
@@ -41,17 +43,4 @@ export function runMutation<Result>(
     transaction.create(recordRef, { payloadHash, result, createdAt: timestamp });
     return result;
   });
-}
-
-/** Sorts object keys, because their order can change when a client stores and restores a request. */
-function hashPayload(payload: unknown): string {
-  return hash(
-    'sha256',
-    JSON.stringify(payload, (_key, value: unknown) => sortKeys(value)),
-  );
-}
-
-function sortKeys(value: unknown): unknown {
-  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
-  return Object.fromEntries(Object.entries(value).sort(([first], [second]) => (first < second ? -1 : 1)));
 }

@@ -61,13 +61,13 @@ describe('createGatewayPushService', () => {
     ]);
   });
 
-  it('gives Android no topic, the jobId inside data, and a token with its own colon intact', async () => {
-    await pushService.send(['android:instance:APA91b'], PAYLOAD);
+  it('gives Android no topic and the jobId inside data', async () => {
+    await pushService.send(['android:tablet'], PAYLOAD);
 
     expect(requests[0].body.notifications).toEqual([
       {
         platform: 2,
-        tokens: ['instance:APA91b'],
+        tokens: ['tablet'],
         title: PAYLOAD.title,
         message: PAYLOAD.body,
         priority: 'high',
@@ -75,6 +75,12 @@ describe('createGatewayPushService', () => {
         data: { jobId: 'job-1' },
       },
     ]);
+  });
+
+  it('keeps a colon inside a device token', async () => {
+    await pushService.send(['android:instance:APA91b'], PAYLOAD);
+
+    expect(requests[0].body.notifications[0].tokens).toEqual(['instance:APA91b']);
   });
 
   it('rejects with the status when the gateway refuses', async () => {
