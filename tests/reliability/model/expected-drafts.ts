@@ -1,5 +1,5 @@
 /** What the agent entered. Compression sets the photo sizes later, so photos count by key. */
-export function getContent({ inspection, defectForm = null }) {
+export function serializeContent({ inspection, defectForm = null }) {
   const { plate, photos, defects } = inspection;
   const photoKeys = photos.map((photo) => photo.key);
   const defectIds = defects.map((defect) => defect.id);
@@ -21,7 +21,7 @@ export function createExpectedDrafts() {
     if (!expectedDrafts.has(key)) expectedDrafts.set(key, { userId, draftId, versions: [NO_DRAFT] });
 
     const isQueued = ['queued', 'submitting'].includes(draft?.queue.state);
-    expectedDrafts.get(key).versions.push(draft ? { content: getContent(draft), isQueued } : NO_DRAFT);
+    expectedDrafts.get(key).versions.push(draft ? { content: serializeContent(draft), isQueued } : NO_DRAFT);
   }
 
   return { recordVersion, listDrafts: () => [...expectedDrafts.values()] };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { getContent } from './expected-drafts';
+import { serializeContent } from './expected-drafts';
 import { getPhotoFileNames, getPhotoId } from '../../../mobile/src/lib/drafts/photo-file-names';
 import { NETWORK_CALL_NAMES } from '../../support/drafts/fault-injector';
 
@@ -43,7 +43,7 @@ function assertContentKept(expectedDraft, { device }, isRestored) {
   const { draftId, versions } = expectedDraft;
   const draft = device.getDraft(draftId);
   const draftOrSubmission = draft ?? findSubmission(expectedDraft, device);
-  const content = draftOrSubmission ? getContent(draftOrSubmission) : null;
+  const content = draftOrSubmission ? serializeContent(draftOrSubmission) : null;
 
   const allowedVersions = isRestored ? versions : versions.slice(-1);
   const version = allowedVersions.findLast(
@@ -59,7 +59,8 @@ function assertSaveStatus({ draftId }, { device }) {
 
   const storedDraft = device.readStoredDraft(draftId);
   const isStored =
-    storedDraft?.queue.state === draft.queue.state && getContent(storedDraft) === getContent(draft);
+    storedDraft?.queue.state === draft.queue.state &&
+    serializeContent(storedDraft) === serializeContent(draft);
   assert(isStored, `Invariant 1: draft ${draftId} shows "Saved", but storage holds another value`);
 }
 

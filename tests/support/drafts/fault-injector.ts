@@ -19,7 +19,7 @@ export const NETWORK_CALL_NAMES = [
   'submitInspection',
 ];
 
-/** Longer than every timeout, so a delayed request reaches the server after the app has given it up. */
+/** Longer than every timeout, so a delayed request reaches the server after it has timed out in the app. */
 export const FAULT_DELAY_MS = 35_000;
 
 export function sleep(durationMs) {

@@ -44,7 +44,7 @@ async function restartWhenSaved(device, draftId) {
   await device.restart();
 }
 
-/** The agent taps Retry whenever it is offered, which spares the test the 30-second retry timer. */
+/** The agent taps Retry whenever it is offered, so the test does not wait for the 30-second retry timer. */
 async function syncUntilDraftCount(device, expectedCount) {
   while (device.manager.store.listDrafts().length > expectedCount) {
     if (device.listFailures().length > 0) device.manager.syncEngine.retry();

@@ -11,12 +11,12 @@ export async function setUpDevice(options) {
   return device;
 }
 
-/** A device with a complete, saved inspection of job-1. Its photos are compressed, and nothing has arrived. */
+/** A device with a complete, saved draft of job-1 and compressed photos. No request has reached the server. */
 export async function setUpInspection(options) {
   const device = await setUpDevice(options);
-  const inspection = await inspectCar(device.manager, device.server.getJob('job-1'));
+  const { draftId, editor, photoKeys } = await inspectCar(device.manager, device.server.getJob('job-1'));
   await flushDeviceCalls();
-  return { device, ...inspection };
+  return { device, draftId, editor, photoKeys };
 }
 
 /** Completes the pending storage and file calls, which take no simulated time. */

@@ -36,12 +36,19 @@ it.each([{ state: 'editing' }, QUEUED, SUBMITTING])('ignores discard in state $s
 });
 
 describe('addCapture', () => {
-  it('moves the capture out of the cache directory and records it as captured', async () => {
-    const { editor, getDraft, photoFileStore } = setUpEditor();
+  it('moves the capture out of the cache directory', async () => {
+    const { editor, photoFileStore } = setUpEditor();
 
     const photoKey = await editor.addCapture(CAPTURE_URI, 'other');
 
     expect(await photoFileStore.listFileNames()).toEqual([getPhotoFileNames(photoKey).original]);
+  });
+
+  it('records the photo as captured', async () => {
+    const { editor, getDraft } = setUpEditor();
+
+    const photoKey = await editor.addCapture(CAPTURE_URI, 'other');
+
     expect(getDraft().photoStates[photoKey]).toBe('captured');
   });
 

@@ -25,7 +25,7 @@ export function beginSubmit(draft: Draft, requestId: string): Draft {
 }
 
 /**
- * Has the photos of `missingKeys` uploaded again. The draft keeps its `requestId`, because an earlier
+ * Marks the photos of `missingKeys` for another upload. The draft keeps its `requestId`, because an earlier
  * attempt that timed out can still arrive and succeed.
  */
 export function requeueMissingPhotos(draft: Draft, missingKeys: string[]): Draft {
@@ -43,7 +43,7 @@ export function blockDraft(draft: Draft, reason: BlockReason): Draft {
   return { ...draft, queue: { state: 'blocked', reason } };
 }
 
-/** Spares a submitting draft: its own submit may be what changed the job, and only a resend can tell. */
+/** Skips a submitting draft: its own submit may have changed the job, which only a resend can confirm. */
 export function blockUnsentDraft(draft: Draft): Draft {
   const isUnsent = draft.queue.state === 'editing' || draft.queue.state === 'queued';
   return isUnsent ? blockDraft(draft, 'jobChanged') : draft;

@@ -1,6 +1,4 @@
-import { createDraftStorage, deleteOrphanedFiles } from './draft-storage';
-import { getPhotoFileNames } from './photo-file-names';
-import { createMemoryPhotoFileStore } from '../../../../dev/fakes/memory-photo-file-store';
+import { createDraftStorage } from './draft-storage';
 import { createMemoryStorage } from '../../../../tests/support/drafts/memory-storage';
 import storedDraftV1 from '../../../../tests/support/drafts/stored-draft-v1.json';
 import { buildDraft } from '../../../../tests/support/factories/draft';
@@ -65,34 +63,5 @@ describe('createDraftStorage', () => {
     await expect(draftStorage.writeDraft(oversizedDraft)).rejects.toThrow('the limit is 660000');
 
     expect(await draftStorage.readDrafts()).toMatchObject({ drafts: [draft] });
-  });
-});
-
-describe('deleteOrphanedFiles', () => {
-  async function listKeptFileNames(storage, fileName) {
-    const photoFileStore = createMemoryPhotoFileStore();
-    await photoFileStore.importCapture('memory://cache/capture.jpg', fileName);
-    await deleteOrphanedFiles(storage, photoFileStore);
-    return photoFileStore.listFileNames();
-  }
-
-  it('deletes a file that no draft refers to', async () => {
-    const { storage } = setUpStorage({ [STORAGE_KEY]: JSON.stringify(buildDraft()) });
-
-    expect(await listKeptFileNames(storage, 'photo-1.original.jpg')).toEqual([]);
-  });
-
-  it('keeps the files of every user', async () => {
-    const draft = buildDraft();
-    const { thumbnail } = getPhotoFileNames(draft.inspection.photos[0].key);
-    const { storage } = setUpStorage({ 'lotmark/drafts/agent-2/job-1/1': JSON.stringify(draft) });
-
-    expect(await listKeptFileNames(storage, thumbnail)).toEqual([thumbnail]);
-  });
-
-  it('keeps the files of an unreadable draft', async () => {
-    const { storage } = setUpStorage({ [STORAGE_KEY]: TRUNCATED_VALUE });
-
-    expect(await listKeptFileNames(storage, 'photo-1.jpg')).toEqual(['photo-1.jpg']);
   });
 });

@@ -1,6 +1,4 @@
 import { draftSchema, type Draft } from './draft';
-import { getPhotoId } from './photo-file-names';
-import type { PhotoFileStore } from '../../services/photo-file-store/photo-file-store';
 import type { KeyValueStorage } from '../storage/key-value-storage';
 
 const DRAFT_KEY_PREFIX = 'lotmark/drafts/';
@@ -63,21 +61,10 @@ export function createDraftStorage(storage: KeyValueStorage, userId: string): Dr
   return { readDrafts, writeDraft, removeDraft: (draftId) => storage.removeItem(keyPrefix + draftId) };
 }
 
-/**
- * Deletes the files that a process kill left unreferenced. It searches the raw values of every user, so
- * that the files of an unreadable draft are kept. Must finish before the first capture.
- */
-export async function deleteOrphanedFiles(
-  storage: KeyValueStorage,
-  photoFileStore: PhotoFileStore,
-): Promise<void> {
+/** The unparsed draft values of every user. */
+export async function readRawDraftValues(storage: KeyValueStorage): Promise<(string | null)[]> {
   const keys = await listKeys(storage, DRAFT_KEY_PREFIX);
-  const storedText = (await Promise.all(keys.map((key) => storage.getItem(key)))).join();
-  const storedTokens = new Set(storedText.match(/[\w-]+/g));
-
-  const fileNames = await photoFileStore.listFileNames();
-  const orphanedFileNames = fileNames.filter((fileName) => !storedTokens.has(getPhotoId(fileName)));
-  await Promise.all(orphanedFileNames.map((fileName) => photoFileStore.remove(fileName)));
+  return Promise.all(keys.map((key) => storage.getItem(key)));
 }
 
 async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {

@@ -39,7 +39,7 @@ const queueSchema = z.discriminatedUnion('state', [
   z.object({ state: z.literal('blocked'), reason: blockReasonSchema }),
 ]);
 
-const defectFormSchema = z.object({
+const storedDefectFormSchema = z.object({
   defectId: idSchema,
   checklistItemKeys: z.array(checklistItemKeySchema),
   values: z.object({
@@ -52,7 +52,7 @@ const defectFormSchema = z.object({
     estimatedCostCents: z.string(),
   }),
 });
-export type DefectForm = z.infer<typeof defectFormSchema>;
+export type DefectForm = z.infer<typeof storedDefectFormSchema>;
 
 /** Enough of the job to show a draft whose job the user can no longer read. */
 export const jobHeaderSchema = jobSchema.pick({
@@ -79,7 +79,7 @@ export const draftSchema = z.object({
   section: editorSectionSchema,
   inspection: inspectionInputSchema,
   /** An open or unfinished defect form. Its photos are already in `inspection.photos`. */
-  defectForm: defectFormSchema.nullable(),
+  defectForm: storedDefectFormSchema.nullable(),
   photoStates: z.record(z.string(), photoStateSchema),
   /** Deleted photos that may have reached the bucket. */
   deletedPhotoKeys: z.array(z.string()),

@@ -5,7 +5,7 @@ import type { Draft } from './draft';
 export type DraftError =
   InspectionError | { code: 'unsavedDefect' } | { code: 'photoFileMissing'; photo: Photo };
 
-/** `validateInspection`, plus the problems that only the device knows about. */
+/** `validateInspection`, plus the errors that depend on device-only state. */
 export function validateDraft({ inspection, defectForm, photoStates }: Draft): DraftError[] {
   const errors: DraftError[] = validateInspection(inspection);
 

@@ -27,16 +27,32 @@ it('restores the text and photos of a half-typed defect after a kill in the came
   expect(device.listFileNames()).toContain(getPhotoFileNames(photoKey).full);
 });
 
-it('keeps and reports a draft that cannot be parsed', async () => {
-  const { device, draftId } = await setUpInspection({ isOnline: false });
-  const [[key, value]] = device.storage.valuesByKey;
-  device.storage.valuesByKey.set(key, value.slice(0, -1));
+describe('a stored draft that cannot be parsed', () => {
+  async function restartWithTruncatedDraft() {
+    const { device, draftId } = await setUpInspection({ isOnline: false });
+    const [[key, value]] = device.storage.valuesByKey;
+    device.storage.valuesByKey.set(key, value.slice(0, -1));
+    await device.restart();
+    return { device, draftId };
+  }
 
-  await device.restart();
+  it('is counted as unreadable', async () => {
+    const { device } = await restartWithTruncatedDraft();
 
-  expect(device.manager.unreadableDraftCount).toBe(1);
-  expect(device.reportedErrorSources).toEqual([`readDraft ${draftId}`]);
-  expect(device.listFileNames()).toHaveLength(12);
+    expect(device.manager.unreadableDraftCount).toBe(1);
+  });
+
+  it('is reported to the crash reporter', async () => {
+    const { device, draftId } = await restartWithTruncatedDraft();
+
+    expect(device.reportedErrorSources).toEqual([`readDraft ${draftId}`]);
+  });
+
+  it('keeps its files', async () => {
+    const { device } = await restartWithTruncatedDraft();
+
+    expect(device.listFileNames()).toHaveLength(12);
+  });
 });
 
 it('starts no request after sign-out', async () => {

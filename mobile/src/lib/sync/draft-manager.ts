@@ -1,8 +1,9 @@
 import { startSyncEngine, type SyncEngine, type SyncEngineOptions } from './sync-engine';
 import type { CrashReporter } from '../../services/crash-reporter/crash-reporter';
+import { deleteOrphanedFiles } from '../drafts/delete-orphaned-files';
 import { startDraftAutosave, type DraftAutosave } from '../drafts/draft-autosave';
 import { createDraftEditor, type DraftEditor } from '../drafts/draft-editor';
-import { createDraftStorage, deleteOrphanedFiles } from '../drafts/draft-storage';
+import { createDraftStorage } from '../drafts/draft-storage';
 import { createDraftStore, type DraftStore } from '../drafts/draft-store';
 import type { KeyValueStorage } from '../storage/key-value-storage';
 

@@ -12,9 +12,9 @@ jest.useFakeTimers();
 
 /** The start is confirmed and every photo is uploaded. */
 async function setUpUploadedInspection() {
-  const inspection = await setUpInspection();
+  const fixture = await setUpInspection();
   await waitForSync();
-  return inspection;
+  return fixture;
 }
 
 describe('sendStart', () => {
@@ -68,13 +68,21 @@ describe('sendStart', () => {
 });
 
 describe('sendSubmit', () => {
-  it('deletes the draft and its files once the server confirms', async () => {
+  it('passes the submitted job to onJobReceived', async () => {
     const { device, editor } = await setUpUploadedInspection();
 
     editor.submit();
     await waitForSync();
 
     expect(device.receivedJobs.at(-1).status).toBe('submitted');
+  });
+
+  it('deletes the draft and its files once the server confirms', async () => {
+    const { device, editor } = await setUpUploadedInspection();
+
+    editor.submit();
+    await waitForSync();
+
     expect(device.storage.valuesByKey.size).toBe(0);
     expect(device.listFileNames()).toEqual([]);
   });
@@ -180,11 +188,11 @@ describe('sendSubmit', () => {
 
 describe('a blocked draft', () => {
   async function setUpBlockedInspection() {
-    const inspection = await setUpUploadedInspection();
-    inspection.device.server.updateJob('job-1', { scheduledAt: '2027-01-09T10:30:00.000Z' });
-    inspection.editor.submit();
+    const fixture = await setUpUploadedInspection();
+    fixture.device.server.updateJob('job-1', { scheduledAt: '2027-01-09T10:30:00.000Z' });
+    fixture.editor.submit();
     await waitForSync();
-    return inspection;
+    return fixture;
   }
 
   it('is submitted with the reloaded version on "Send again"', async () => {

@@ -14,10 +14,15 @@ import { validateDraft } from '../drafts/validate-draft';
 jest.useFakeTimers();
 
 describe('compressPhoto', () => {
-  it('records the compressed size and deletes the original', async () => {
-    const { device, draftId, photoKeys } = await setUpInspection({ isOnline: false });
+  it('records the compressed size', async () => {
+    const { device, draftId } = await setUpInspection({ isOnline: false });
 
     expect(device.readStoredDraft(draftId).inspection.photos[0]).toMatchObject({ width: 1600, height: 1200 });
+  });
+
+  it('deletes the original', async () => {
+    const { device, photoKeys } = await setUpInspection({ isOnline: false });
+
     expect(device.listFileNames()).not.toContain(getPhotoFileNames(photoKeys[0]).original);
   });
 

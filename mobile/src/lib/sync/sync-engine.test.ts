@@ -65,11 +65,11 @@ it('submits a later job while the start of an earlier one stalls', async () => {
 
 describe('when photo 2 of 6 keeps failing', () => {
   async function setUpFailingPhoto() {
-    const inspection = await setUpInspection();
-    const failingKey = inspection.photoKeys[1];
-    inspection.device.injectFault('putFile', 'fail', { target: failingKey, count: Infinity });
+    const fixture = await setUpInspection();
+    const failingKey = fixture.photoKeys[1];
+    fixture.device.injectFault('putFile', 'fail', { target: failingKey, count: Infinity });
     await waitForSync();
-    return { ...inspection, failingKey };
+    return { ...fixture, failingKey };
   }
 
   it('uploads the other five', async () => {
@@ -133,14 +133,14 @@ describe('when photo 2 of 6 keeps failing', () => {
 
 describe('when the network is connected but passes no traffic', () => {
   async function setUpStalledLaunch() {
-    const inspection = await setUpInspection({ isOnline: false });
-    const { device, editor } = inspection;
+    const fixture = await setUpInspection({ isOnline: false });
+    const { device, editor } = fixture;
     editor.submit();
     await waitForSync();
     for (const name of NETWORK_CALL_NAMES) device.injectFault(name, 'stall', { count: Infinity });
     device.isOnline = true;
     await device.restart();
-    return inspection;
+    return fixture;
   }
 
   it('times the requests out and keeps the submit queued', async () => {

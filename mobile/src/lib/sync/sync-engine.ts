@@ -22,7 +22,7 @@ export interface SyncFailure {
 }
 
 export interface SyncEngine {
-  /** The tasks that used up their retries, by resource id. They wait for `retry`. */
+  /** The tasks that exhausted their retries, by resource id. They wait for `retry`. */
   failures: StoreApi<Record<string, SyncFailure>>;
   /** Clears the failures and starts all outstanding work. Call on reconnect, foreground and Retry. */
   retry: () => void;

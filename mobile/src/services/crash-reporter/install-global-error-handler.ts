@@ -9,7 +9,7 @@ export function installGlobalErrorHandler(crashReporter: CallableCrashReporter):
   const defaultHandler = ErrorUtils.getGlobalHandler();
 
   ErrorUtils.setGlobalHandler(async (error: unknown, isFatal) => {
-    // The default handler ends the process on a fatal error, so the report has to leave first.
+    // The default handler ends the process on a fatal error, so the report must be sent first.
     await pTimeout(crashReporter.reportError(error, 'globalErrorHandler'), {
       milliseconds: UNCAUGHT_ERROR_REPORT_TIMEOUT_MS,
       message: false,

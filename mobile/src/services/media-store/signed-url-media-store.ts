@@ -6,7 +6,7 @@ import type { MediaStore, UploadOptions } from './media-store';
 import { ApiError } from '../firebase/api-error';
 
 const HTTP_OK = 200;
-/** The bucket's answer to `If-None-Match: *` when an earlier attempt has stored the key. */
+/** The bucket's response to `If-None-Match: *` when an earlier attempt has stored the key. */
 const HTTP_PRECONDITION_FAILED = 412;
 
 export function createSignedUrlMediaStore(
