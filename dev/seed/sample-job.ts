@@ -68,8 +68,8 @@ export interface SampleJob {
   lotOrStock: string;
   /** When the inspection is due: at an hour of a day relative to today, or relative to now. */
   due: { dayOffset: number; hour: number } | { hourOffset: number };
-  /** What happened after the customer's request, in order. */
   /** Moves a job whose inspection is still ahead to the top of the list. */
   requestAgeMinutes?: number;
+  /** What happened after the customer's request, in order. */
   steps: SampleStep[];
 }

@@ -4,7 +4,8 @@ import type { Branch, Role, User } from '@lotmark/domain';
 import { runTransaction } from '@lotmark/functions/src/database/transactions';
 import { inviteUser } from '@lotmark/functions/src/users/add-user';
 
-import { claimInvitation, createInProcessCall } from './in-process-client';
+import { claimInvitation } from './claim-invitation';
+import { createInProcessCall } from './in-process-client';
 import type { BranchKey, UserKey } from './sample-job';
 import { TEST_LOGINS, type GoogleAccount } from '../test-logins';
 

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Line, Rect, Svg, Text } from 'react-native-svg';
 
-const PAINT_COLOUR = '#1B2F57';
-const LABEL_COLOUR = '#E9ECF1';
-const INK_COLOUR = '#111827';
+const PAINT_COLOR = '#1B2F57';
+const LABEL_COLOR = '#E9ECF1';
+const FOREGROUND_COLOR = '#111827';
 
 /** A manufacturer's label on a door pillar. Its bars are decorative and encode nothing. */
 export function VinLabel({ barcode }: { barcode: string }): ReactNode {
@@ -16,8 +16,8 @@ export function VinLabel({ barcode }: { barcode: string }): ReactNode {
 
   return (
     <Svg width="100%" height="100%" viewBox="0 0 390 200" style={styles.doorPillar}>
-      <Rect x={47} y={45} width={296} height={110} rx={6} fill={LABEL_COLOUR} />
-      <Text x={63} y={64} fontFamily="monospace" fontSize={9} fill={INK_COLOUR}>
+      <Rect x={47} y={45} width={296} height={110} rx={6} fill={LABEL_COLOR} />
+      <Text x={63} y={64} fontFamily="monospace" fontSize={9} fill={FOREGROUND_COLOR}>
         VEHICLE IDENTIFICATION NUMBER
       </Text>
       <Line
@@ -25,7 +25,7 @@ export function VinLabel({ barcode }: { barcode: string }): ReactNode {
         x2={327}
         y1={97}
         y2={97}
-        stroke={INK_COLOUR}
+        stroke={FOREGROUND_COLOR}
         strokeWidth={50}
         strokeDasharray={barWidths}
       />
@@ -36,7 +36,7 @@ export function VinLabel({ barcode }: { barcode: string }): ReactNode {
         fontFamily="monospace"
         fontSize={17}
         letterSpacing={3}
-        fill={INK_COLOUR}
+        fill={FOREGROUND_COLOR}
       >
         {extractVin(barcode) ?? barcode}
       </Text>
@@ -45,5 +45,5 @@ export function VinLabel({ barcode }: { barcode: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  doorPillar: { backgroundColor: PAINT_COLOUR },
+  doorPillar: { backgroundColor: PAINT_COLOR },
 });
