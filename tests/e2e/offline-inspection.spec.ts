@@ -4,7 +4,7 @@ import sharp from 'sharp';
 
 import { test } from '../support/browser/app-fixture';
 import { AppPage } from '../support/browser/app-page';
-import { collectConsoleProblems, isOfflineMessage } from '../support/browser/console-problems';
+import { collectConsoleErrors, isOfflineMessage } from '../support/browser/console-errors';
 import { EditorPage, UPLOAD_TIMEOUT_MS } from '../support/browser/editor-page';
 import { listDocuments } from '../support/emulator/documents';
 import { createJobInStatus } from '../support/emulator/jobs';
@@ -17,8 +17,8 @@ test('an inspection made offline survives a restart and is submitted on reconnec
   const job = await createJobInStatus(team, 'assigned');
   const app = new AppPage(page);
   const editor = new EditorPage(app);
-  const consoleProblems = [];
-  await collectConsoleProblems(page, consoleProblems);
+  const consoleErrors = [];
+  await collectConsoleErrors(page, consoleErrors);
 
   await test.step('the agent opens the job and loses the connection', async () => {
     await app.signIn('saleAgent');
@@ -84,5 +84,5 @@ test('an inspection made offline survives a restart and is submitted on reconnec
     }
   });
 
-  expect(consoleProblems.filter((problem) => !isOfflineMessage(problem))).toEqual([]);
+  expect(consoleErrors.filter((message) => !isOfflineMessage(message))).toEqual([]);
 });

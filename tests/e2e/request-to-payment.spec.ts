@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import { TEST_LOGINS } from '../../dev/test-logins';
 import { test } from '../support/browser/app-fixture';
 import { AppPage } from '../support/browser/app-page';
-import { collectConsoleProblems } from '../support/browser/console-problems';
+import { collectConsoleErrors } from '../support/browser/console-errors';
 import { EditorPage, UPLOAD_TIMEOUT_MS } from '../support/browser/editor-page';
 import { JobFormPage } from '../support/browser/job-form-page';
 import { resetWithTeam } from '../support/emulator/team';
@@ -18,11 +18,11 @@ test('seven roles take a car from request to payment while the customer follows'
   test.slow();
   await resetWithTeam();
   const customer = new AppPage(page);
-  const consoleProblems = [];
-  await collectConsoleProblems(page, consoleProblems);
+  const consoleErrors = [];
+  await collectConsoleErrors(page, consoleErrors);
 
   const staff = new AppPage(await openDevice());
-  await collectConsoleProblems(staff.page, consoleProblems);
+  await collectConsoleErrors(staff.page, consoleErrors);
 
   /** Signs `role` in on the staff's device, opens the job, runs `performAction` and signs out. */
   async function runStepAs(role: Role, title: string, performAction: () => Promise<void>) {
@@ -132,5 +132,5 @@ test('seven roles take a car from request to payment while the customer follows'
     }
   });
 
-  expect(consoleProblems).toEqual([]);
+  expect(consoleErrors).toEqual([]);
 });

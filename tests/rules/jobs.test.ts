@@ -14,7 +14,13 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { expectDenied, getFirestoreAs, JOB_SUBCOLLECTIONS, setUpRulesEnvironment } from './rules-environment';
+import {
+  expectDenied,
+  getFirestoreAs,
+  getRefAs,
+  JOB_SUBCOLLECTIONS,
+  setUpRulesEnvironment,
+} from './rules-environment';
 import { updateDocument } from '../support/emulator/documents';
 
 setUpRulesEnvironment();
@@ -24,19 +30,19 @@ async function listJobIds(role, ...constraints) {
   return snapshot.docs.map((document) => document.id);
 }
 
-function getAs(role, path) {
-  return getDoc(doc(getFirestoreAs(role), path));
+function getDocumentAs(role, path) {
+  return getDoc(getRefAs(role, path));
 }
 
-function listAs(role, path) {
+function listDocumentsAs(role, path) {
   return getDocs(collection(getFirestoreAs(role), path));
 }
 
 const JOB_READS = [
-  ['gets the job', (role, jobId) => getAs(role, `jobs/${jobId}`)],
+  ['gets the job', (role, jobId) => getDocumentAs(role, `jobs/${jobId}`)],
   ...JOB_SUBCOLLECTIONS.flatMap((name) => [
-    [`gets one of its ${name}`, (role, jobId) => getAs(role, `jobs/${jobId}/${name}/1`)],
-    [`lists its ${name}`, (role, jobId) => listAs(role, `jobs/${jobId}/${name}`)],
+    [`gets one of its ${name}`, (role, jobId) => getDocumentAs(role, `jobs/${jobId}/${name}/1`)],
+    [`lists its ${name}`, (role, jobId) => listDocumentsAs(role, `jobs/${jobId}/${name}`)],
   ]),
 ];
 
@@ -65,7 +71,7 @@ describe.each([
   it(`loses a job as soon as its ${field} changes`, async () => {
     await updateDocument('jobs/own', { [field]: foreignValue });
 
-    await expectDenied(getAs(role, 'jobs/own'));
+    await expectDenied(getDocumentAs(role, 'jobs/own'));
   });
 
   it.each(JOB_SUBCOLLECTIONS)('cannot list the %s of all jobs', async (name) => {
@@ -95,15 +101,15 @@ describe("a local manager's branch", () => {
   it('is read from the user document, so a move needs no new token', async () => {
     await updateDocument('users/localManager', { branchId: 'south' });
 
-    await assertSucceeds(getAs('localManager', 'jobs/foreign'));
-    await expectDenied(getAs('localManager', 'jobs/own'));
+    await assertSucceeds(getDocumentAs('localManager', 'jobs/foreign'));
+    await expectDenied(getDocumentAs('localManager', 'jobs/own'));
   });
 
   it('matches no unscheduled job when it is null', async () => {
     await updateDocument('users/localManager', { branchId: null });
     await updateDocument('jobs/foreign', { branchId: null });
 
-    await expectDenied(getAs('localManager', 'jobs/foreign'));
+    await expectDenied(getDocumentAs('localManager', 'jobs/foreign'));
   });
 });
 
@@ -112,7 +118,7 @@ describe.each(ROLES)('a client of the %s', (role) => {
     'reads %s but cannot create, update or delete such a document',
     async (path) => {
       const firestore = getFirestoreAs(role);
-      const data = (await getAs(role, path)).data();
+      const data = (await getDocumentAs(role, path)).data();
 
       await expectDenied(setDoc(doc(firestore, `${path}-copy`), data));
       await expectDenied(updateDoc(doc(firestore, path), { status: 'closed' }));

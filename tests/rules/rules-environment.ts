@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { requiresBranch, ROLES } from '@lotmark/domain';
-import { setLogLevel } from 'firebase/firestore';
+import { doc, setLogLevel } from 'firebase/firestore';
 
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/emulator-settings';
 import { writeDocuments } from '../support/emulator/documents';
@@ -81,6 +81,10 @@ export function getFirestoreWithClaims(claims) {
 
 export function getFirestoreAs(role) {
   return getFirestoreWithClaims({ userId: role, role });
+}
+
+export function getRefAs(role, path) {
+  return doc(getFirestoreAs(role), path);
 }
 
 export async function expectDenied(operation) {

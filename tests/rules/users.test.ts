@@ -14,16 +14,12 @@ import {
   writeBatch,
 } from 'firebase/firestore';
 
-import { expectDenied, getFirestoreAs, setUpRulesEnvironment, USERS } from './rules-environment';
+import { expectDenied, getFirestoreAs, getRefAs, setUpRulesEnvironment, USERS } from './rules-environment';
 import { writeDocuments } from '../support/emulator/documents';
 
 const READ_AT = '2027-01-08T10:00:00.000Z';
 
 setUpRulesEnvironment();
-
-function getRefAs(role, path) {
-  return doc(getFirestoreAs(role), path);
-}
 
 describe('user documents', () => {
   it('are listed by the organizer', async () => {
@@ -92,9 +88,12 @@ describe('read markers', () => {
     await expectDenied(setDoc(getRefAs('customer', 'users/customer/readMarkers/foreign'), { readCount: 1 }));
   });
 
-  it('can keep their count but not decrease or be deleted', async () => {
+  it('can keep their count but not decrease it', async () => {
     await assertSucceeds(setDoc(getRefAs('customer', path), { readCount: 2 }));
     await expectDenied(setDoc(getRefAs('customer', path), { readCount: 1 }));
+  });
+
+  it('cannot be deleted by their owner', async () => {
     await expectDenied(deleteDoc(getRefAs('customer', path)));
   });
 

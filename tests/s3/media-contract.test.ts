@@ -4,7 +4,7 @@ import { createS3Client, createS3MediaBucket } from '@lotmark/functions/src/medi
 
 import { DEV_SETTINGS } from '../../dev/functions/dev-settings';
 import { uploadMedia } from '../../dev/seed/upload-media';
-import { expectRefusal } from '../server/call-outcomes';
+import { expectRefusal } from '../support/emulator/call-outcomes';
 import { performAction } from '../support/emulator/job-actions';
 import { createJobInStatus } from '../support/emulator/jobs';
 import { downloadKey, PHOTO_BYTES, uploadInspection, uploadKey } from '../support/emulator/photos';

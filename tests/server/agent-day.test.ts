@@ -1,12 +1,10 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
 import { getThumbnailKey, listMediaKeys } from '@lotmark/domain';
 
 import { getCaptureUri } from '../support/drafts/fill-draft';
 import { expandToBytes } from '../support/drafts/photo-bytes';
 import { listEvents, readDocument, readJob } from '../support/emulator/documents';
 import { createJobInStatus } from '../support/emulator/jobs';
+import { runNodeScript } from '../support/emulator/run-node-script';
 import { resetWithTeam } from '../support/emulator/team';
 
 const CAR_COUNT = 12;
@@ -21,8 +19,8 @@ const jobs = [];
 /** The phone is a process of its own, so that the timeout ends a sync that never completes. */
 async function runAgentDay() {
   const scriptPath = require.resolve('../support/drafts/run-agent-day');
-  const args = ['--import', 'tsx', scriptPath, String(PHOTO_COUNT), String(DROP_RATE)];
-  const { stdout } = await promisify(execFile)(process.execPath, args, { timeout: DAY_TIMEOUT_MS });
+  const scriptArguments = [String(PHOTO_COUNT), String(DROP_RATE)];
+  const { stdout } = await runNodeScript(scriptPath, scriptArguments, { timeout: DAY_TIMEOUT_MS });
   return JSON.parse(stdout);
 }
 

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { CALLABLES, JOB_ACTIONS, ROLES } from '@lotmark/domain';
 
-import { expectRefusal } from './call-outcomes';
 import { UNREGISTERED_LOGIN } from '../../dev/test-logins';
+import { expectRefusal } from '../support/emulator/call-outcomes';
 import { updateDocument } from '../support/emulator/documents';
 import { buildActionCall } from '../support/emulator/job-actions';
 import { buildCreateJobRequest } from '../support/emulator/jobs';

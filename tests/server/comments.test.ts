@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { expectRefusal } from './call-outcomes';
+import { expectRefusal } from '../support/emulator/call-outcomes';
 import { listDocuments, readDocument, readJob, updateDocument } from '../support/emulator/documents';
 import { postComment } from '../support/emulator/job-actions';
 import { createJobInStatus } from '../support/emulator/jobs';

@@ -1,4 +1,4 @@
-import { expectRefusal } from './call-outcomes';
+import { expectRefusal } from '../support/emulator/call-outcomes';
 import { listEvents } from '../support/emulator/documents';
 import { performAction, SCHEDULE_FIELDS } from '../support/emulator/job-actions';
 import { buildCreateJobRequest, createJobInStatus } from '../support/emulator/jobs';

@@ -1,8 +1,8 @@
 import { CALLABLES } from '@lotmark/domain';
 import { createUserWithEmailAndPassword } from 'firebase/auth';
 
-import { expectRefusal } from './call-outcomes';
 import { createEmulatorIdToken, UNREGISTERED_LOGIN } from '../../dev/test-logins';
+import { expectRefusal } from '../support/emulator/call-outcomes';
 import { readJob, readUser } from '../support/emulator/documents';
 import { createJobInStatus } from '../support/emulator/jobs';
 import { createSignedOutSession, signIn, signInWithGoogle } from '../support/emulator/sessions';

@@ -1,6 +1,6 @@
 import { ROLES } from '@lotmark/domain';
 
-import { expectJobUnchanged, expectRefusal } from './call-outcomes';
+import { expectJobUnchanged, expectRefusal } from '../support/emulator/call-outcomes';
 import { buildActionCall } from '../support/emulator/job-actions';
 import { createJobInStatus } from '../support/emulator/jobs';
 import { createUserSession, resetWithTeam, SOUTH_BRANCH } from '../support/emulator/team';

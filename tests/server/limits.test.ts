@@ -1,8 +1,8 @@
 import { CHECKLIST_ITEM_KEYS, inspectionSchema, listMediaKeys } from '@lotmark/domain';
 
-import { expectRefusal } from './call-outcomes';
 import { DEV_SETTINGS } from '../../dev/functions/dev-settings';
 import { uploadMedia } from '../../dev/seed/upload-media';
+import { expectRefusal } from '../support/emulator/call-outcomes';
 import { readDocument } from '../support/emulator/documents';
 import { performAction, postComment } from '../support/emulator/job-actions';
 import { createJobInStatus } from '../support/emulator/jobs';

@@ -1,7 +1,7 @@
 import { getThumbnailKey } from '@lotmark/domain';
 
-import { expectRefusal, listOutcomes } from './call-outcomes';
 import { setMediaFaults } from '../../dev/media-server/media-server-control';
+import { expectRefusal, listOutcomes } from '../support/emulator/call-outcomes';
 import { performAction } from '../support/emulator/job-actions';
 import { createJobInStatus } from '../support/emulator/jobs';
 import { downloadKey, PHOTO_BYTES, uploadInspection, uploadKey } from '../support/emulator/photos';

@@ -1,4 +1,4 @@
-import { expectJobUnchanged, expectRefusal, listOutcomes } from './call-outcomes';
+import { expectJobUnchanged, expectRefusal, listOutcomes } from '../support/emulator/call-outcomes';
 import { listEvents, listNotifications, updateDocument } from '../support/emulator/documents';
 import { buildActionCall, performAction } from '../support/emulator/job-actions';
 import { buildCreateJobRequest, createJobInStatus } from '../support/emulator/jobs';

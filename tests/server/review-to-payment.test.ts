@@ -1,4 +1,4 @@
-import { expectJobUnchanged, expectRefusal } from './call-outcomes';
+import { expectJobUnchanged, expectRefusal } from '../support/emulator/call-outcomes';
 import { listEvents } from '../support/emulator/documents';
 import { performAction } from '../support/emulator/job-actions';
 import { createJobInStatus } from '../support/emulator/jobs';

@@ -1,7 +1,7 @@
 import { getThumbnailKey } from '@lotmark/domain';
 
-import { expectJobUnchanged, expectRefusal } from './call-outcomes';
 import { setMediaFaults } from '../../dev/media-server/media-server-control';
+import { expectJobUnchanged, expectRefusal } from '../support/emulator/call-outcomes';
 import { listDocuments, listEvents, readDocument, updateDocument } from '../support/emulator/documents';
 import { performAction } from '../support/emulator/job-actions';
 import { createJobInStatus } from '../support/emulator/jobs';

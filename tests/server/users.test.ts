@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import { userSchema } from '@lotmark/domain';
 
-import { expectRefusal, listOutcomes } from './call-outcomes';
+import { expectRefusal, listOutcomes } from '../support/emulator/call-outcomes';
 import { listDocuments, readDocument, readUser } from '../support/emulator/documents';
 import { signIn } from '../support/emulator/sessions';
 import {

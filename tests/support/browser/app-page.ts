@@ -82,7 +82,7 @@ export class AppPage {
 
   async setOffline(isOffline: boolean) {
     await this.page.context().setOffline(isOffline);
-    // On a machine that has only loopback, `navigator.onLine` stays false and Chromium emits no event.
+    // Chromium emits these events only if the host has a network interface besides loopback.
     await this.page.evaluate(
       (type) => window.dispatchEvent(new Event(type)),
       isOffline ? 'offline' : 'online',

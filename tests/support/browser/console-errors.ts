@@ -7,15 +7,15 @@ const OFFLINE_MESSAGE_PATTERNS = [
   /@firebase\/firestore: .*Could not reach Cloud Firestore backend/,
 ];
 
-/** Appends every past and future warning, error and uncaught exception of `page` to `problems`. */
-export async function collectConsoleProblems(page: Page, problems: string[]) {
+/** Appends every past and future warning, error and uncaught exception of `page` to `consoleErrors`. */
+export async function collectConsoleErrors(page: Page, consoleErrors: string[]) {
   function handleMessage(message: ConsoleMessage) {
     if (['warning', 'error'].includes(message.type()))
-      problems.push(`${message.text()} (${message.location().url})`);
+      consoleErrors.push(`${message.text()} (${message.location().url})`);
   }
 
   function handleError(error: Error) {
-    problems.push(`Uncaught ${error.stack}`);
+    consoleErrors.push(`Uncaught ${error.stack}`);
   }
 
   page.on('console', handleMessage).on('pageerror', handleError);
@@ -23,6 +23,6 @@ export async function collectConsoleProblems(page: Page, problems: string[]) {
   (await page.pageErrors()).forEach(handleError);
 }
 
-export function isOfflineMessage(problem: string) {
-  return OFFLINE_MESSAGE_PATTERNS.some((pattern) => pattern.test(problem));
+export function isOfflineMessage(message: string) {
+  return OFFLINE_MESSAGE_PATTERNS.some((pattern) => pattern.test(message));
 }

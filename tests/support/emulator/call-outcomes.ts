@@ -1,6 +1,6 @@
 import { refusalSchema } from '@lotmark/domain';
 
-import { listEvents, readJob } from '../support/emulator/documents';
+import { listEvents, readJob } from './documents';
 
 /** Asserts that `call` rejects with valid refusal details of `reason`, and returns the error. */
 export async function expectRefusal(call, reason) {
