@@ -20,7 +20,7 @@ test('new defect', async ({ app, captureScreen }) => {
   await captureScreen('defect-form-new', { includeSmall: true });
 
   await app.tapButton('Save defect');
-  await app.expectText(/^Still needed/);
+  await app.expectText(/^(Still needed|Please check)/);
   await captureScreen('defect-form-missing-fields');
 
   await app.openPicker('Location');

@@ -28,7 +28,7 @@ test('request of an organizer', async ({ app, captureScreen }) => {
   await captureScreen('new-request-organizer-untouched', { includeSmall: true });
 
   await app.tapButton('Create job');
-  await app.expectText(/^Still needed/);
+  await app.expectText(/^(Still needed|Please check)/);
   await captureScreen('new-request-organizer-invalid');
 });
 

@@ -124,4 +124,17 @@ describe('reassignJob', () => {
       toStatus: null,
     });
   });
+
+  it('logs the new time, and no agent, when only the time changes', async () => {
+    const job = await createJobInStatus(team, 'assigned');
+    const scheduledAt = '2030-05-10T09:00:00.000Z';
+
+    await performAction(team, job, 'reassign', { agentId: job.agentId, scheduledAt });
+
+    expect((await listEvents(job)).at(-1)).toMatchObject({
+      type: 'reassigned',
+      agentName: null,
+      scheduledAt,
+    });
+  });
 });

@@ -11,6 +11,7 @@ describe('describeJobEvent', () => {
     [{ type: 'scheduled' }, 'Inspection scheduled'],
     [{ type: 'assigned', agentName: 'Sam Rivera' }, 'Assigned to Sam Rivera'],
     [{ type: 'reassigned', agentName: 'Ada Kim' }, 'Reassigned to Ada Kim'],
+    [{ type: 'reassigned' }, 'Assignment updated'],
     [{ type: 'inspectionStarted' }, 'Inspection started'],
     [{ type: 'inspectionSubmitted' }, 'Inspection submitted'],
     [{ type: 'vinOverridden' }, 'VIN check digit overridden'],

@@ -40,8 +40,10 @@ export const jobEventSchema = z.object({
   note: z.string().nullable(),
   /** Set for `approved`, `purchased`, `overrun` and `paid`. */
   amountCents: z.int().nullable(),
-  /** Set for `assigned` and `reassigned`. */
+  /** Set if the event gave the job a new agent. */
   agentName: z.string().nullable(),
+  /** Set if the event moved the inspection to a new time. */
+  scheduledAt: timestampSchema.nullable(),
   at: timestampSchema,
 });
 export type JobEvent = z.infer<typeof jobEventSchema>;
@@ -58,7 +60,7 @@ export function describeJobEvent(event: JobEvent, job: Pick<Job, 'currency' | 's
     case 'assigned':
       return `Assigned to ${event.agentName}`;
     case 'reassigned':
-      return `Reassigned to ${event.agentName}`;
+      return event.agentName === null ? 'Assignment updated' : `Reassigned to ${event.agentName}`;
     case 'inspectionStarted':
       return 'Inspection started';
     case 'inspectionSubmitted':

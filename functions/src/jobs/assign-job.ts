@@ -38,6 +38,12 @@ async function readAssignment(
       localManagerName: localManager?.name ?? null,
       scheduledAt,
     },
-    events: [{ type: eventType, agentName: agent.name }],
+    events: [
+      {
+        type: eventType,
+        agentName: agentId === job.agentId ? null : agent.name,
+        scheduledAt: scheduledAt === job.scheduledAt ? null : scheduledAt,
+      },
+    ],
   };
 }

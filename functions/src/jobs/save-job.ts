@@ -13,7 +13,8 @@ import { getEventsCollection, getJobsCollection } from '../database/collections'
 import { readFollowers, readNextActors } from '../notifications/read-recipients';
 import { writeNotification } from '../notifications/write-notification';
 
-type EventInput = Pick<JobEvent, 'type'> & Partial<Pick<JobEvent, 'note' | 'amountCents' | 'agentName'>>;
+type EventInput = Pick<JobEvent, 'type'> &
+  Partial<Pick<JobEvent, 'note' | 'amountCents' | 'agentName' | 'scheduledAt'>>;
 
 /** The first is the main event: it records the status change and is the one that users are notified of. */
 export type EventInputs = [EventInput, ...EventInput[]];
@@ -71,6 +72,7 @@ function createEvent({ caller, timestamp }: Mutation, job: Job, input: EventInpu
     note: null,
     amountCents: null,
     agentName: null,
+    scheduledAt: null,
     at: timestamp,
     ...input,
   };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, findControl, pressControl, pressControlTwice } from '../../support/app/controls';
 import { launchAs } from '../../support/app/pages/account';
@@ -27,6 +27,28 @@ describe('sending a form', () => {
 
     expect(await screen.findByText("You're offline")).toBeOnTheScreen();
     expect(screen.getByLabelText('Budget')).toHaveDisplayValue('13,000');
+  });
+
+  it('stops showing "You\'re offline" after reconnecting', async () => {
+    await launchIntoFilledRequest();
+    await phone.network.setState('offline');
+    await pressControl('Send request');
+    const banner = await screen.findByText("You're offline");
+
+    await phone.network.setState('online');
+
+    await waitFor(() => expect(banner).not.toBeOnTheScreen());
+  });
+
+  it('clears the error of the last year when the first year is corrected', async () => {
+    await launchIntoFilledRequest();
+    await fillField('Year from', '2030');
+    await pressControl('Send request');
+    const banner = await screen.findByText('Please check: Year to');
+
+    await fillField('Year from', '2010');
+
+    await waitFor(() => expect(banner).not.toBeOnTheScreen());
   });
 
   it('queues nothing offline', async () => {

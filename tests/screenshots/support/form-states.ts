@@ -22,7 +22,7 @@ export async function captureFormStates(
   await captureScreen(`${screenName}-untouched`);
 
   await app.tapButton(submitLabel);
-  await app.expectText(/^Still needed/);
+  await app.expectText(/^(Still needed|Please check)/);
   await captureScreen(`${screenName}-invalid`);
 
   await fillForm();

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useDraft } from '../../context/draft-scope';
 import { useCameraPermission } from '../../hooks/camera/use-camera-permission';
+import { useIsNewlyMounted } from '../../hooks/common/use-is-newly-mounted';
 import { useStackNavigation } from '../../hooks/common/use-stack-navigation';
 import type { DraftSubmission } from '../../hooks/drafts/use-draft-submission';
 import { useOpenDefectForm } from '../../hooks/drafts/use-open-defect-form';
@@ -20,8 +21,7 @@ export function EditorFooter({ submission }: { submission: DraftSubmission }): R
   const [firstMissingSlot] = missingSlots;
   const nextSection = EDITOR_SECTIONS[EDITOR_SECTIONS.indexOf(section) + 1];
 
-  if (!nextSection)
-    return <Button label="Submit inspection" icon="paper-plane" onPress={submission.submit} />;
+  if (!nextSection) return <SubmitButton onPress={submission.submit} />;
 
   if (section === 'photos' && firstMissingSlot && !isCameraDenied) {
     const label =
@@ -49,5 +49,12 @@ export function EditorFooter({ submission }: { submission: DraftSubmission }): R
         onPress={() => submission.openSection(nextSection)}
       />
     </Row>
+  );
+}
+
+function SubmitButton({ onPress }: { onPress: () => void }): ReactElement {
+  const isNewlyMounted = useIsNewlyMounted();
+  return (
+    <Button label="Submit inspection" icon="paper-plane" isDisabled={isNewlyMounted} onPress={onPress} />
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useJobEvents } from '../../hooks/jobs/use-job-events';
-import { formatEventTime } from '../../lib/format/format-date';
+import { formatDayAndTime, formatEventTime } from '../../lib/format/format-date';
 import { createThemedStyles, SPACING } from '../../theme';
 import { Flex, Row } from '../common/layout/row';
 import { SectionTitle } from '../common/layout/section-title';
@@ -32,6 +32,9 @@ export function JobTimeline({ job }: { job: Job }): ReactElement {
               <Caption>{`${event.actorName}, ${ROLE_LABELS[event.actorRole]}`}</Caption>
               <Caption color="placeholderText">{formatEventTime(event.at)}</Caption>
             </Row>
+            {event.scheduledAt ? (
+              <Caption>{`Inspection: ${formatDayAndTime(event.scheduledAt)}`}</Caption>
+            ) : null}
             {event.note ? <AppText style={styles.note}>{event.note}</AppText> : null}
           </Flex>
         </Row>

@@ -1,6 +1,7 @@
 import type { Job } from '@lotmark/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { useIsNewlyMounted } from '../../hooks/common/use-is-newly-mounted';
 import { useStackNavigation } from '../../hooks/common/use-stack-navigation';
 import { useAcceptInspection, useReturnInspection } from '../../hooks/jobs/use-job-actions';
 import { ApiErrorBanner } from '../common/feedback/error-banner';
@@ -13,6 +14,7 @@ export function ReviewActions({ job }: { job: Job }): ReactElement {
   const acceptAction = useAcceptInspection(job);
   const returnAction = useReturnInspection(job);
   const [isReturning, setIsReturning] = useState(false);
+  const isNewlyMounted = useIsNewlyMounted();
   const isFinished = acceptAction.isFinished || returnAction.isFinished;
 
   useEffect(() => {
@@ -26,6 +28,7 @@ export function ReviewActions({ job }: { job: Job }): ReactElement {
         <Button label="Return" variant="secondary" isFlexible onPress={() => setIsReturning(true)} />
         <Button
           label="Accept"
+          isDisabled={isNewlyMounted}
           isFlexible
           isBusy={acceptAction.isPending}
           onPress={() => acceptAction.send({})}

@@ -1,6 +1,6 @@
 import { onlineManager, useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { isTransient } from '../../lib/api/is-transient';
 import { playRefusalHaptic } from '../../lib/device/haptics';
@@ -31,7 +31,7 @@ export function useRequest<Values, Result>({
   // `isPending` changes only at the next render, which a double tap can precede.
   const isInFlightRef = useRef(false);
 
-  const { mutate, isPending, isSuccess, error } = useMutation({
+  const { mutate, isPending, isSuccess, error, reset } = useMutation({
     mutationFn: async (values: Values) => {
       if (!onlineManager.isOnline())
         throw new ApiError('offline', 'The request was not sent: the device has no connection');
@@ -53,11 +53,18 @@ export function useRequest<Values, Result>({
     },
   });
 
+  const errorReason = error && toApiError(error).reason;
+
+  useEffect(() => {
+    if (errorReason !== 'offline') return undefined;
+    return onlineManager.subscribe((isOnline) => isOnline && reset());
+  }, [errorReason, reset]);
+
   function sendOnce(values: Values): void {
     if (isInFlightRef.current) return;
     isInFlightRef.current = true;
     mutate(values);
   }
 
-  return { send: sendOnce, isPending, isSuccess, errorReason: error && toApiError(error).reason };
+  return { send: sendOnce, isPending, isSuccess, errorReason };
 }

@@ -17,7 +17,7 @@ export function AddUserScreen(): ReactElement {
   const { setError } = form;
 
   useEffect(() => {
-    if (isEmailTaken) setError('email', { type: 'server', message: API_ERROR_NOTICES.emailTaken.title });
+    if (isEmailTaken) setError('email', { message: API_ERROR_NOTICES.emailTaken.title });
   }, [isEmailTaken, setError]);
 
   return (

@@ -13,6 +13,7 @@ interface ChoiceChipProps {
   icon?: IconName;
   role?: 'radio' | 'checkbox' | 'button';
   isSelected: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
@@ -22,6 +23,7 @@ export function ChoiceChip({
   icon,
   role = 'radio',
   isSelected,
+  isDisabled,
   onPress,
 }: ChoiceChipProps): ReactElement {
   const styles = useStyles();
@@ -32,6 +34,7 @@ export function ChoiceChip({
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
+      disabled={isDisabled}
       onPress={onPress}
       style={[styles.chip, detail !== undefined && styles.withDetail, isSelected && styles.selected]}
     >

@@ -1,3 +1,4 @@
+import { isPast } from 'date-fns/isPast';
 import { parseISO } from 'date-fns/parseISO';
 import { roundToNearestHours } from 'date-fns/roundToNearestHours';
 import { useState, type ReactElement } from 'react';
@@ -29,6 +30,7 @@ export function DateField({ name, mode, ...fieldProps }: DateFieldProps): ReactE
     <>
       <PickerButton
         {...fieldProps}
+        hint={!isDateOnly && field.value && isPast(field.value) ? 'This time has already passed.' : null}
         error={fieldState.error?.message}
         valueText={field.value && formatValue(field.value)}
         placeholder={isDateOnly ? 'Select a date' : 'Select a date and time'}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { FieldErrors } from 'react-hook-form';
+import { useFormContext, type FieldErrors } from 'react-hook-form';
 
 import { ErrorBanner } from '../feedback/error-banner';
 
@@ -10,11 +10,11 @@ interface InvalidFieldsBannerProps {
 }
 
 export function InvalidFieldsBanner({ errors, fieldLabels }: InvalidFieldsBannerProps): ReactElement | null {
-  const invalidLabels = Object.entries(fieldLabels)
-    .filter(([name]) => errors[name] && errors[name].type !== 'server')
-    .map(([, label]) => label);
+  const { getValues } = useFormContext<Record<string, string | string[] | null>>();
+  const invalidNames = Object.keys(fieldLabels).filter((name) => errors[name]);
+  if (invalidNames.length === 0) return null;
 
-  return invalidLabels.length > 0 ? (
-    <ErrorBanner title={`Still needed: ${invalidLabels.join(', ')}`} />
-  ) : null;
+  const areAllEmpty = invalidNames.every((name) => !getValues(name)?.length);
+  const labels = invalidNames.map((name) => fieldLabels[name]).join(', ');
+  return <ErrorBanner title={`${areAllEmpty ? 'Still needed' : 'Please check'}: ${labels}`} />;
 }

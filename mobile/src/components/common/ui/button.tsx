@@ -24,6 +24,8 @@ export interface ButtonProps {
   trailingIcon?: IconName;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  /** Ignores presses without changing the look. */
+  isDisabled?: boolean;
   /** Takes the remaining width of a `Row`. */
   isFlexible?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -44,6 +46,7 @@ export function Button({
   icon,
   trailingIcon,
   isBusy = false,
+  isDisabled = false,
   isFlexible,
   style,
 }: ButtonProps): ReactElement {
@@ -55,7 +58,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isBusy}
+      disabled={isBusy || isDisabled}
       onPress={() => onPress()}
       style={[styles.button, styles[variant], isFlexible && styles.flexible, style]}
     >

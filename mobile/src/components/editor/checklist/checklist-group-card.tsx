@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { MARK_BUTTONS_WIDTH } from './mark-buttons';
+import { useIsNewlyMounted } from '../../../hooks/common/use-is-newly-mounted';
 import { DURATIONS_MS, SPACING } from '../../../theme';
 import { ChoiceChip } from '../../common/forms/choice-chip';
 import { Row } from '../../common/layout/row';
@@ -82,15 +83,7 @@ export function ChecklistGroupCard({
         {isOpen && (
           <Animated.View entering={FadeIn.duration(DURATIONS_MS.transition)}>
             <Row isWrapping style={styles.toolbar}>
-              {unsetCount > 0 && (
-                <ChoiceChip
-                  role="button"
-                  label="Mark the rest OK"
-                  icon="checkmark-done"
-                  isSelected
-                  onPress={onMarkRestOk}
-                />
-              )}
+              {unsetCount > 0 && <MarkRestOkButton onPress={onMarkRestOk} />}
               <View aria-hidden style={styles.columnLabels}>
                 {CHECKLIST_MARKS.map((mark) => (
                   <AppText key={mark} variant="chip" color="secondaryText" isFitted>
@@ -104,6 +97,20 @@ export function ChecklistGroupCard({
         )}
       </View>
     </ListCard>
+  );
+}
+
+function MarkRestOkButton({ onPress }: { onPress: () => void }): ReactElement {
+  const isNewlyMounted = useIsNewlyMounted();
+  return (
+    <ChoiceChip
+      role="button"
+      label="Mark the rest OK"
+      icon="checkmark-done"
+      isSelected
+      isDisabled={isNewlyMounted}
+      onPress={onPress}
+    />
   );
 }
 

@@ -1,4 +1,9 @@
-import { CHECKLIST_ITEM_KEYS, formatCount, type InspectionInput } from '@lotmark/domain';
+import {
+  CHECKLIST_ITEM_KEYS,
+  formatCount,
+  listMissingPhotoSlots,
+  type InspectionInput,
+} from '@lotmark/domain';
 import type { ReactElement } from 'react';
 
 import { GradeCard } from './grade-card';
@@ -46,6 +51,8 @@ export function GradeSection({ submission }: { submission: DraftSubmission }): R
 }
 
 function listSectionSummaries(inspection: InspectionInput): { section: EditorSection; summary: string }[] {
+  const missingCount = listMissingPhotoSlots(inspection.photos).length;
+
   return [
     { section: 'vehicle', summary: formatTypedOdometer(inspection) ?? 'No odometer yet' },
     {
@@ -53,6 +60,9 @@ function listSectionSummaries(inspection: InspectionInput): { section: EditorSec
       summary: `${Object.keys(inspection.checklist).length} of ${CHECKLIST_ITEM_KEYS.length}`,
     },
     { section: 'defects', summary: formatDefectCount(inspection.defects.length) },
-    { section: 'photos', summary: formatCount(inspection.photos.length, 'photo') },
+    {
+      section: 'photos',
+      summary: missingCount > 0 ? `${missingCount} missing` : formatCount(inspection.photos.length, 'photo'),
+    },
   ];
 }

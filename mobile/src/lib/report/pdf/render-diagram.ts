@@ -1,4 +1,4 @@
-import { SEVERITIES, SEVERITY_LABELS, type Defect } from '@lotmark/domain';
+import { DEFECT_LOCATION_LABELS, SEVERITIES, SEVERITY_LABELS, type Defect } from '@lotmark/domain';
 
 import { html, type Html } from './html';
 import { COLOR_SCHEMES, SOLID_COLORS } from '../../../theme/colors';
@@ -7,6 +7,7 @@ import {
   DIAGRAM_HEIGHT,
   DIAGRAM_VIEWS,
   DIAGRAM_WIDTH,
+  LOCATIONS_WITHOUT_PANEL,
   type DiagramView,
 } from '../../inspection/diagram-geometry';
 import { getPanelFill, listDiagramMarkers, type DiagramMarker } from '../../inspection/diagram-markers';
@@ -22,7 +23,15 @@ export function renderDiagram(defects: Defect[]): Html {
   return html`<svg class="diagram" viewBox="0 0 ${DIAGRAM_WIDTH} ${DIAGRAM_HEIGHT}">
       ${DIAGRAM_VIEWS.map((view) => renderView(view, markers))} ${markers.map(renderMarker)}
     </svg>
-    <p class="legend">${markers.length > 0 && legend}</p>`;
+    <p class="legend">${markers.length > 0 && legend}</p>
+    <p class="legend muted">${describeOtherLocations(defects)}</p>`;
+}
+
+function describeOtherLocations(defects: Defect[]): string | null {
+  const labels = LOCATIONS_WITHOUT_PANEL.filter((location) =>
+    defects.some((defect) => defect.location === location),
+  ).map((location) => DEFECT_LOCATION_LABELS[location].toLowerCase());
+  return labels.length > 0 ? `Also damaged: ${labels.join(', ')}` : null;
 }
 
 function renderView(view: DiagramView, markers: DiagramMarker[]): Html {
