@@ -1,11 +1,8 @@
-import { formatCount, getJobTitle, type User } from '@lotmark/domain';
+import type { User } from '@lotmark/domain';
 import { useState, type ReactElement } from 'react';
 
-import { useJobsAwaiting } from '../../hooks/jobs/use-jobs-awaiting';
+import { OpenJobsWarning } from './open-jobs-warning';
 import { useSetUserActive } from '../../hooks/users/use-user-actions';
-import { formatLot } from '../../lib/format/format-job';
-import { joinDetails } from '../../lib/format/format-text';
-import { Banner } from '../common/feedback/banner';
 import { ConfirmationSheet } from '../common/feedback/confirmation-sheet';
 import { ApiErrorBanner } from '../common/feedback/error-banner';
 import { Button } from '../common/ui/button';
@@ -49,20 +46,5 @@ export function ActivationButton({ user }: { user: User }): ReactElement {
         </ConfirmationSheet>
       )}
     </>
-  );
-}
-
-function OpenJobsWarning({ agent }: { agent: User }): ReactElement | null {
-  const page = useJobsAwaiting(agent);
-  if (!page?.items.length) return null;
-
-  const countText = `${page.items.length >= page.limit ? 'At least ' : ''}${formatCount(page.items.length, 'open job')}`;
-  return (
-    <Banner
-      tone="warning"
-      icon="clipboard"
-      title={`${countText} to reassign`}
-      message={page.items.map((job) => joinDetails(getJobTitle(job), formatLot(job))).join('\n')}
-    />
   );
 }

@@ -65,6 +65,9 @@ export async function startSession(
       onError: (error) => services.crashReporter.reportError(error, 'cacheOpenJobs'),
     });
     stopFunctions.push(stopOpenJobsCache);
+  } else {
+    // A former agent can still read their drafts, but not send them.
+    drafts.store.blockDraftsWithoutOpenJob([]);
   }
 
   const push = startPushRegistration(services);

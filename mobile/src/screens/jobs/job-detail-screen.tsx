@@ -102,7 +102,7 @@ function JobDetail({ job, result, initialTab }: JobDetailProps): ReactElement {
         </>
       )}
       {isCancelling && <CancelJobSheet job={job} onClose={() => setIsCancelling(false)} />}
-      <LeaveGuard hasUnsavedInput={composer.text.trim() !== ''} />
+      <LeaveGuard hasUnsavedInput={composer.text.trim() !== ''} isSaving={composer.isSending} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { userAccessFormSchema, type User } from '@lotmark/domain';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { Banner } from '../../components/common/feedback/banner';
 import { QueryPlaceholder } from '../../components/common/feedback/query-placeholder';
@@ -11,6 +12,7 @@ import { ListRow } from '../../components/common/ui/list-row';
 import { AccessFields } from '../../components/users/access-fields';
 import { ActivationButton } from '../../components/users/activation-button';
 import { USER_FIELD_LABELS } from '../../components/users/identity-fields';
+import { OpenJobsWarning } from '../../components/users/open-jobs-warning';
 import { UserStatusChip } from '../../components/users/user-group-card';
 import { useCurrentUser } from '../../context/auth-context';
 import { useZodForm } from '../../hooks/common/use-zod-form';
@@ -49,6 +51,7 @@ export function EditUserScreen({ route }: ScreenProps<'EditUser'>): ReactElement
 function EditUserForm({ user }: { user: User }): ReactElement {
   const form = useZodForm(userAccessFormSchema, { role: user.role, branchId: user.branchId });
   const request = useUpdateUser(user.id);
+  const selectedRole = useWatch({ control: form.control, name: 'role' });
 
   return (
     <FormScreen
@@ -60,6 +63,7 @@ function EditUserForm({ user }: { user: User }): ReactElement {
     >
       <IdentityCard user={user} />
       <AccessFields />
+      {user.role === 'saleAgent' && selectedRole !== user.role && <OpenJobsWarning agent={user} />}
       <ActivationButton user={user} />
     </FormScreen>
   );

@@ -91,7 +91,11 @@ export function FormScreen<Input extends FieldValues, Output>({
         <InvalidFieldsBanner errors={errors} fieldLabels={fieldLabels} />
         {children}
       </StackScreen>
-      <LeaveGuard hasUnsavedInput={(isDirty || hasOtherInput) && !action.isFinished} onLeave={onLeave} />
+      <LeaveGuard
+        hasUnsavedInput={(isDirty || hasOtherInput) && !action.isFinished}
+        isSaving={action.isPending}
+        onLeave={onLeave}
+      />
     </FormProvider>
   );
 }
