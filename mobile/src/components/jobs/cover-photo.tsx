@@ -16,7 +16,7 @@ interface CoverPhotoProps {
 /** The cover photo, or the outline of a car until there is one. */
 export function CoverPhoto({ photoKey, isLarge, style }: CoverPhotoProps): ReactElement {
   const styles = useStyles();
-  const outline = <SlotOutline slot="left" opacity={0.55} />;
+  const outline = <SlotOutline slot="left" opacity={0.75} />;
 
   if (photoKey) {
     return (

@@ -57,7 +57,7 @@ export function DarkMessage({ icon, title, message, children }: DarkMessageProps
       <AppText variant="screenTitle" color="onSolid" isCentered>
         {title}
       </AppText>
-      <AppText color="onSolid" isCentered style={styles.secondary}>
+      <AppText color="onSolid" isCentered style={[styles.secondary, styles.messageText]}>
         {message}
       </AppText>
       {children}
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: FIXED_COLORS.viewerBackground },
   header: { minHeight: 64, paddingHorizontal: SPACING.tiny },
   trailing: { width: TOUCH_TARGET_SIZE },
+  messageText: { marginBottom: SPACING.small },
   secondary: { opacity: 0.75 },
   message: {
     flex: 1,

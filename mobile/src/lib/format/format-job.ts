@@ -6,7 +6,7 @@ import {
   type Job,
 } from '@lotmark/domain';
 
-import { joinDetails } from './format-text';
+import { joinDetails, keepOnOneLine } from './format-text';
 
 type JobSource = Pick<Job, 'sourceType' | 'sourceName' | 'lotOrStock'>;
 
@@ -36,5 +36,5 @@ export function formatDefectCount(defectCount: number): string {
 }
 
 export function formatInspectionSummary({ odometerKm, defectCount }: InspectionSummary): string {
-  return joinDetails(formatKm(odometerKm), formatDefectCount(defectCount));
+  return joinDetails(formatKm(odometerKm), keepOnOneLine(formatDefectCount(defectCount)));
 }

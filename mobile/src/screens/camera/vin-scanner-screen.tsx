@@ -48,7 +48,7 @@ export function VinScannerScreen({ route, navigation }: ScreenProps<'VinScanner'
     <CameraViewfinder
       fallbackControls={typeButton}
       title="Scan the VIN"
-      subtitle="Driver's door frame or windscreen"
+      subtitle="Door frame or windscreen"
       hint={hint}
       previewProps={{ accessibilityLabel: 'VIN barcode', onBarcodeScanned: handleBarcodeScanned }}
       overlay={<View style={[styles.frame, hasSeenOtherBarcode && styles.warningFrame]} />}

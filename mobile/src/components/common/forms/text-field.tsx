@@ -36,5 +36,5 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 88 },
+  multiline: { minHeight: 68 },
 });

@@ -102,7 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
   option: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 44,
+    minWidth: 42,
     alignItems: 'center',
     paddingHorizontal: 2,
     paddingVertical: SPACING.gap,
