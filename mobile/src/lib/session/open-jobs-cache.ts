@@ -9,8 +9,11 @@ import {
 } from '@lotmark/domain';
 import type { QueryClient } from '@tanstack/react-query';
 import type { Firestore } from 'firebase/firestore';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 
+import { prefetchThumbnails } from './prefetch-thumbnails';
+import type { MediaStore } from '../../services/media-store/media-store';
 import { subscribeToResume } from '../device/connectivity';
 import { cacheJob, evictJob, getCachedJobs } from '../queries/job-cache';
 import { createInspectionQuery, createJobListQuery } from '../queries/job-queries';
@@ -27,7 +30,10 @@ const storedOpenJobsSchema = z.object({
 interface OpenJobsCacheOptions {
   agent: User;
   firestore: Firestore;
+  mediaStore: MediaStore;
   queryClient: QueryClient;
+  /** Aborted at sign-out. */
+  signal: AbortSignal;
   /** Receives each complete list from the server. */
   onOpenJobs: (jobs: Job[]) => void;
   onError: (error: unknown) => void;
@@ -41,14 +47,16 @@ interface OpenJobsCacheOptions {
 export async function startOpenJobsCache({
   agent,
   firestore,
+  mediaStore,
   queryClient,
+  signal,
   onOpenJobs,
   onError,
 }: OpenJobsCacheOptions): Promise<() => void> {
   const cacheName = `${agent.id}/openJobs`;
   const stored = await readCachedValue(cacheName, storedOpenJobsSchema);
   let openJobs = stored?.jobs ?? [];
-  let isStopped = false;
+  const prefetchLimit = pLimit(1);
 
   for (const job of openJobs) cacheJob(queryClient, job);
   for (const inspection of stored?.returnedInspections ?? []) {
@@ -66,19 +74,25 @@ export async function startOpenJobsCache({
   }
 
   function storeOpenJobs(): void {
-    if (isStopped) return;
+    if (signal.aborted) return;
     const returnedInspections = listReturnedInspectionQueries().flatMap(
       ({ queryKey }) => queryClient.getQueryData<Inspection>(queryKey) ?? [],
     );
     writeCachedValue(cacheName, { jobs: openJobs, returnedInspections }).catch(onError);
   }
 
+  async function fetchReturnedInspection(liveQuery: LiveQuery<Inspection>): Promise<void> {
+    const { photos } = await queryClient.fetchQuery({
+      queryKey: liveQuery.queryKey,
+      queryFn: () => readOnce(liveQuery),
+    });
+    storeOpenJobs();
+    await prefetchLimit(prefetchThumbnails, photos, mediaStore, signal);
+  }
+
+  /** What fails is tried again at the next snapshot or resume. */
   function fetchReturnedInspections(): void {
-    for (const liveQuery of listReturnedInspectionQueries()) {
-      void queryClient
-        .prefetchQuery({ queryKey: liveQuery.queryKey, queryFn: () => readOnce(liveQuery) })
-        .then(storeOpenJobs);
-    }
+    void Promise.allSettled(listReturnedInspectionQueries().map(fetchReturnedInspection));
   }
 
   function handlePage({ items, limit }: Page<Job>): void {
@@ -98,7 +112,6 @@ export async function startOpenJobsCache({
   const unsubscribeResume = subscribeToResume(fetchReturnedInspections);
 
   return () => {
-    isStopped = true;
     unsubscribeJobs();
     unsubscribeResume();
   };

@@ -60,7 +60,9 @@ export async function startSession(
     const stopOpenJobsCache = await startOpenJobsCache({
       agent: user,
       firestore,
+      mediaStore: services.mediaStore,
       queryClient,
+      signal: controller.signal,
       onOpenJobs: drafts.store.blockDraftsWithoutOpenJob,
       onError: (error) => services.crashReporter.reportError(error, 'cacheOpenJobs'),
     });
