@@ -28,9 +28,11 @@ export async function uploadSamplePhoto(jobId: string, pictureName: string, car:
   const jpeg = await renderPicture(pictureName, car);
   const thumbnail = await sharp(jpeg).resize(THUMBNAIL_LONG_SIDE_PX).toBuffer();
 
-  const bucket = await devServerServices.getMediaBucket();
-  await uploadMedia(await bucket.signUpload(key, jpeg.byteLength), jpeg);
-  await uploadMedia(await bucket.signUpload(getThumbnailKey(key), thumbnail.byteLength), thumbnail);
+  await uploadMedia(await devServerServices.mediaBucket.signUpload(key, jpeg.byteLength), jpeg);
+  await uploadMedia(
+    await devServerServices.mediaBucket.signUpload(getThumbnailKey(key), thumbnail.byteLength),
+    thumbnail,
+  );
   return key;
 }
 

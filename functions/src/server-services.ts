@@ -4,7 +4,7 @@ import type { PushService } from './notifications/push-service';
 export interface ServerServices {
   currency: string;
   getNow: () => Date;
-  getMediaBucket: () => Promise<MediaBucket>;
+  mediaBucket: MediaBucket;
   /** Null if the deployment has no push gateway. */
   pushService: PushService | null;
 }

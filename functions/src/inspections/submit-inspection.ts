@@ -10,9 +10,8 @@ import type { EventInputs } from '../jobs/save-job';
 import type { MediaBucket } from '../media/media-bucket';
 import { readRemovedKeys } from '../media/media-tombstones';
 
-export const submitInspection: Handler<'submitInspection'> = async (request, context) => {
+export const submitInspection: Handler<'submitInspection'> = (request, context) => {
   const input = request.inspection;
-  const bucket = await context.services.getMediaBucket();
 
   return runJobAction(
     'submitInspection',
@@ -20,7 +19,7 @@ export const submitInspection: Handler<'submitInspection'> = async (request, con
     context,
     async (job, { transaction, caller, timestamp }) => {
       assertValidInspection(input, job.id);
-      await assertPhotosStored(transaction, bucket, job.id, input.photos);
+      await assertPhotosStored(transaction, context.services.mediaBucket, job.id, input.photos);
 
       const inspection = createInspection(input, {
         jobId: job.id,

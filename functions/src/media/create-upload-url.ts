@@ -21,7 +21,6 @@ export const createUploadUrl: Handler<'createUploadUrl'> = async (
     }
   });
 
-  const bucket = await services.getMediaBucket();
-  const { uploadUrl, headers } = await bucket.signUpload(key, byteLength);
-  return { uploadUrl, headers, downloadUrl: await bucket.signDownloadUrl(key) };
+  const { uploadUrl, headers } = await services.mediaBucket.signUpload(key, byteLength);
+  return { uploadUrl, headers, downloadUrl: await services.mediaBucket.signDownloadUrl(key) };
 };

@@ -13,11 +13,11 @@ export const getDownloadUrls: Handler<'getDownloadUrls'> = async ({ keys }, { cl
     return new Set(jobs.filter((job) => canViewJob(caller, job)).map((job) => job.id));
   });
 
-  const bucket = await services.getMediaBucket();
   const urlsByKey: Record<string, string> = {};
   const refusedKeys: string[] = [];
   for (const key of keys) {
-    if (visibleJobIds.has(getMediaKeyJobId(key))) urlsByKey[key] = await bucket.signDownloadUrl(key);
+    if (visibleJobIds.has(getMediaKeyJobId(key)))
+      urlsByKey[key] = await services.mediaBucket.signDownloadUrl(key);
     else refusedKeys.push(key);
   }
   return { urlsByKey, refusedKeys };

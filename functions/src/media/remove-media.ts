@@ -22,7 +22,6 @@ export const removeMedia: Handler<'removeMedia'> = async ({ key }, { claims, ser
     writeTombstone(transaction, key);
   });
 
-  const bucket = await services.getMediaBucket();
-  await bucket.deleteObject(key);
+  await services.mediaBucket.deleteObject(key);
   return {};
 };
