@@ -1,3 +1,5 @@
+import { EventEmitter, once } from 'node:events';
+
 import { addEventListener } from '@react-native-community/netinfo';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
@@ -17,15 +19,15 @@ export function createNetwork() {
   const lostResponseNames = new Set();
   /** The last path segment of each request, which for a callable is its name. */
   const requestNames = [];
+  const events = new EventEmitter().setMaxListeners(0);
   let state = 'online';
-  let stallEnd = Promise.withResolvers();
   let firestore = null;
 
   async function fetchAsApp(url, init) {
     const requestName = url.split('/').at(-1);
     requestNames.push(requestName);
     if (state !== 'online') {
-      if (state === 'stalled') await stallEnd.promise;
+      if (state === 'stalled') await once(events, 'stallEnd');
       throw new TypeError('Network request failed');
     }
 
@@ -35,8 +37,7 @@ export function createNetwork() {
   }
 
   function failStalledRequests() {
-    stallEnd.resolve();
-    stallEnd = Promise.withResolvers();
+    events.emit('stallEnd');
   }
 
   async function setState(nextState) {

@@ -6,7 +6,8 @@ jest.useFakeTimers();
 /** Starts an upload that ends only on `completeUpload`, like a native upload that misses its abort. */
 function startUpload() {
   const signOutController = new AbortController();
-  const { promise, resolve } = Promise.withResolvers();
+  let resolve;
+  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
   const mediaStore = { upload: jest.fn(() => promise) };
   const context = {
     mediaStore,
